@@ -1,0 +1,47 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const testFiles = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+export default defineConfig(
+  { ignores: ['android', 'ios', 'server', 'build', 'test-results', 'src/api/generated.ts'] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    files: ['{src,web,dev}/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // Reports libraries that React Compiler would skip; the project does not use the compiler.
+      'react-hooks/incompatible-library': 'off',
+    },
+  },
+  {
+    files: ['{src,web}/**/*.{ts,tsx}', 'index.js'],
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map(name => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import by subpath; Metro does not tree-shake the package root.',
+          })),
+          patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
