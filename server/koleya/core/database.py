@@ -1,0 +1,61 @@
+"""Helpers for statements that are built once and executed with bound parameters."""
+
+from enum import StrEnum
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import JSON, ColumnElement, Executable, Uuid, bindparam, func, literal_column
+from sqlalchemy.dialects.postgresql import insert
+
+from koleya.core.errors import ConflictError
+from koleya.core.models import Base
+from koleya.core.resources import Session
+
+Row = dict[str, Any]
+Model = TypeVar("Model", bound=Base)
+
+# The signed-in user in every access condition. Pass `viewer_id` when executing the statement.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
+
+
+def inline_enum(member: StrEnum) -> ColumnElement[Any]:
+    """Render `member` as a SQL literal, so that a prepared plan can use a partial index."""
+    return literal_column(f"'{member.value}'")
+
+
+def build_json_object(**columns: Any) -> ColumnElement[Any]:
+    """Select `columns` as one nested object of a response."""
+    arguments: list[Any] = []
+    for name, column in columns.items():
+        arguments += [literal_column(f"'{name}'"), column]
+    return func.json_build_object(*arguments, type_=JSON)
+
+
+async def fetch_rows(session: Session, statement: Executable, **parameters: Any) -> list[Row]:
+    await session.flush()
+    connection = await session.connection()
+    result = await connection.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+async def fetch_row(session: Session, statement: Executable, **parameters: Any) -> Row | None:
+    rows = await fetch_rows(session, statement, **parameters)
+    return rows[0] if rows else None
+
+
+async def insert_once(
+    session: Session, model: type[Model], values: Row, *, owner_column: str
+) -> tuple[Model, bool]:
+    """Insert a record whose `id` came from the client. Return it and whether it is new.
+
+    A repeated request gets the existing record. An `id` of another owner is refused.
+    """
+    statement = insert(model).values(values).on_conflict_do_nothing(index_elements=["id"])
+    inserted = await session.scalar(statement.returning(model))
+    if inserted is not None:
+        return inserted, True
+    existing = await session.get(model, values["id"])
+    if existing is None or getattr(existing, owner_column) != values[owner_column]:
+        raise ConflictError("id_conflict", f"id {values['id']} is already in use")
+    return existing, False

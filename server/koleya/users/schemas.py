@@ -1,0 +1,34 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from koleya.core.schemas import ApiModel, Omittable, PatchModel, ShortText, Text
+
+
+class UserSummary(ApiModel):
+    """What any rider may know about another. It never includes the phone number."""
+
+    id: UUID
+    name: str
+    avatar_url: str | None
+
+
+class Me(UserSummary):
+    phone: str
+    region_ids: list[UUID]
+    is_guide: bool
+    is_moderator: bool
+    is_findable_by_phone: bool
+    shares_contacts_with_guides: bool
+    emergency_contact: str
+    created_at: datetime
+
+
+class MeUpdate(PatchModel):
+    name: Omittable[Annotated[Text, Field(min_length=1, max_length=60)]] = None
+    region_ids: Omittable[Annotated[list[UUID], Field(min_length=1, max_length=100)]] = None
+    is_findable_by_phone: Omittable[bool] = None
+    shares_contacts_with_guides: Omittable[bool] = None
+    emergency_contact: Omittable[ShortText] = None
