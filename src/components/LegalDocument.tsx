@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from './Card';
+import { ScrollBody } from './ScrollBody';
+import { Text } from './Text';
+
+export const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+
+export type LegalDocumentName = (typeof LEGAL_DOCUMENTS)[number];
+
+export function LegalDocument({ name }: { name: LegalDocumentName }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      {t(`legal.${name}.sections`, { returnObjects: true }).map(({ title, text }) => (
+        <Card key={title} isPadded>
+          <Text role="heading" variant="section">
+            {title}
+          </Text>
+          <Text color="textSecondary">{text}</Text>
+        </Card>
+      ))}
+    </ScrollBody>
+  );
+}

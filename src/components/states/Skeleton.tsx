@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { Card, RowGroup } from '../Card';
+import { Row, Stack } from '../Stack';
+
+export type SkeletonShape = 'cards' | 'rows' | 'detail';
+
+interface BlockProps {
+  height: number;
+  width?: DimensionValue;
+  borderRadius?: number;
+}
+
+function Block({ height, width = '100%', borderRadius = radius.input }: BlockProps): ReactElement {
+  return (
+    <View style={{ height, width, borderRadius, backgroundColor: useColors().surfaceInset }} />
+  );
+}
+
+function TextLines(): ReactElement {
+  return (
+    <Stack style={styles.padded}>
+      <Block height={12} width="30%" />
+      <Block height={18} width="80%" />
+      <Block height={12} width="55%" />
+      <Block height={24} width="40%" />
+    </Stack>
+  );
+}
+
+function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
+  return (
+    <RowGroup>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} gap="md" style={styles.padded}>
+          <Block height={44} width={44} />
+          <Stack gap="sm" isFlexible>
+            <Block height={14} width="65%" />
+            <Block height={10} width="40%" />
+          </Stack>
+        </Row>
+      ))}
+    </RowGroup>
+  );
+}
+
+/** A placeholder in the shape of the content that is loading. */
+export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack accessible tabIndex={0} role="progressbar" aria-label={t('common.loading')}>
+      {shape === 'rows' ? (
+        <SkeletonRows rowCount={5} />
+      ) : (
+        Array.from({ length: shape === 'cards' ? 2 : 1 }, (_, index) => (
+          <Card key={index}>
+            <Block height={124} borderRadius={0} />
+            <TextLines />
+          </Card>
+        ))
+      )}
+      {shape === 'detail' && <SkeletonRows rowCount={3} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ padded: { padding: spacing.lg } });
