@@ -1,0 +1,25 @@
+import { type ComponentType, createContext } from 'react';
+
+import { useRequiredContext } from '../lib/useRequiredContext';
+import type { ExternalLinks } from './externalLinks';
+import type { Files } from './files';
+import type { MapProps } from './map';
+import type { Sharing } from './sharing';
+import type { TokenStorage } from './tokenStorage';
+
+/** The device features that an entry point hands to the app. */
+export interface Adapters {
+  /** Names this device in the account's list of signed-in devices. */
+  deviceName: string;
+  externalLinks: ExternalLinks;
+  files: Files;
+  MapView: ComponentType<MapProps>;
+  sharing: Sharing;
+  tokenStorage: TokenStorage;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
+}

@@ -1,0 +1,17 @@
+import { Platform } from 'react-native';
+
+import type { Adapters } from '../adapters';
+import { externalLinks } from './externalLinks';
+import { files } from './files';
+import { NativeMap } from './NativeMap';
+import { sharing } from './sharing';
+import { tokenStorage } from './tokenStorage';
+
+export const nativeAdapters: Adapters = {
+  deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+  externalLinks,
+  files,
+  MapView: NativeMap,
+  sharing,
+  tokenStorage,
+};

@@ -1,0 +1,339 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = ['trips', 'users', 'health', 'auth', 'regions'] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listTrips: build.query<ListTripsApiResponse, ListTripsApiArg>({
+        query: queryArg => ({
+          url: `/trips`,
+          params: {
+            vehicleTypes: queryArg.vehicleTypes,
+            difficulties: queryArg.difficulties,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['trips'],
+      }),
+      createTrip: build.mutation<CreateTripApiResponse, CreateTripApiArg>({
+        query: queryArg => ({
+          url: `/trips`,
+          method: 'POST',
+          body: queryArg.tripCreate,
+        }),
+        invalidatesTags: ['trips', 'users'],
+      }),
+      getTrip: build.query<GetTripApiResponse, GetTripApiArg>({
+        query: queryArg => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['trips'],
+      }),
+      updateTrip: build.mutation<UpdateTripApiResponse, UpdateTripApiArg>({
+        query: queryArg => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.tripUpdate,
+        }),
+        invalidatesTags: ['trips'],
+      }),
+      joinTrip: build.mutation<JoinTripApiResponse, JoinTripApiArg>({
+        query: queryArg => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['trips'],
+      }),
+      leaveTrip: build.mutation<LeaveTripApiResponse, LeaveTripApiArg>({
+        query: queryArg => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['trips'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['users'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.meUpdate,
+        }),
+        invalidatesTags: ['users', 'trips'],
+      }),
+      createVerification: build.mutation<CreateVerificationApiResponse, CreateVerificationApiArg>({
+        query: queryArg => ({
+          url: `/auth/verifications`,
+          method: 'POST',
+          body: queryArg.verificationCreate,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      getVerification: build.query<GetVerificationApiResponse, GetVerificationApiArg>({
+        query: queryArg => ({
+          url: `/auth/verifications/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['auth'],
+      }),
+      refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+        query: queryArg => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
+        query: () => ({ url: `/regions` }),
+        providesTags: ['regions'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ListTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListTripsApiArg = {
+  vehicleTypes?: VehicleType[];
+  difficulties?: number[];
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTripApiResponse = /** status 201 Successful Response */ TripDetail;
+export type CreateTripApiArg = {
+  tripCreate: TripCreate;
+};
+export type GetTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type GetTripApiArg = {
+  id: string;
+};
+export type UpdateTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type UpdateTripApiArg = {
+  id: string;
+  tripUpdate: TripUpdate;
+};
+export type JoinTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type JoinTripApiArg = {
+  id: string;
+};
+export type LeaveTripApiResponse = unknown;
+export type LeaveTripApiArg = {
+  id: string;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ Me;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
+export type UpdateMeApiArg = {
+  meUpdate: MeUpdate;
+};
+export type CreateVerificationApiResponse = /** status 201 Successful Response */ Verification;
+export type CreateVerificationApiArg = {
+  verificationCreate: VerificationCreate;
+};
+export type GetVerificationApiResponse = /** status 200 Successful Response */ VerificationResult;
+export type GetVerificationApiArg = {
+  id: string;
+};
+export type RefreshTokensApiResponse = /** status 200 Successful Response */ TokenPair;
+export type RefreshTokensApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListRegionsApiResponse = /** status 200 Successful Response */ PageRegion;
+export type ListRegionsApiArg = void;
+export type VehicleType = 'buggy_utv' | 'atv' | 'suv' | 'snowmobile' | 'enduro';
+export type TripVisibility = 'open' | 'club' | 'link';
+export type TripStatus = 'draft' | 'published' | 'completed' | 'cancelled';
+export type UserSummary = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+};
+export type TripSummary = {
+  id: string;
+  regionId: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  seatsLeft: number;
+  vehicleTypes: VehicleType[];
+  difficulty: number;
+  price: number;
+  visibility: TripVisibility;
+  status: TripStatus;
+  guide: UserSummary | null;
+  isJoined: boolean;
+};
+export type PageTripSummary = {
+  items: TripSummary[];
+  nextCursor: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type TripDetail = {
+  id: string;
+  regionId: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  seatsLeft: number;
+  vehicleTypes: VehicleType[];
+  difficulty: number;
+  price: number;
+  visibility: TripVisibility;
+  status: TripStatus;
+  guide: UserSummary | null;
+  isJoined: boolean;
+  guideId: string | null;
+  description: string;
+  destination: string;
+  meetTime: string | null;
+  meetLat: number;
+  meetLng: number;
+  meetLabel: string;
+  seats: number;
+  lodging: string;
+  participants: UserSummary[];
+  canJoin: boolean;
+  canLeave: boolean;
+  canEdit: boolean;
+};
+export type TripCreate = {
+  id?: string;
+  regionId: string;
+  title: string;
+  description?: string;
+  destination?: string;
+  startDate: string;
+  endDate: string;
+  meetTime?: string | null;
+  meetLat: number;
+  meetLng: number;
+  meetLabel?: string;
+  seats: number;
+  vehicleTypes: VehicleType[];
+  difficulty: number;
+  lodging?: string;
+  /** Minor units */
+  price?: number;
+  visibility?: TripVisibility;
+  status?: 'draft' | 'published';
+};
+export type TripUpdate = {
+  regionId?: string;
+  title?: string;
+  description?: string;
+  destination?: string;
+  startDate?: string;
+  endDate?: string;
+  meetTime?: string | null;
+  meetLat?: number;
+  meetLng?: number;
+  meetLabel?: string;
+  seats?: number;
+  vehicleTypes?: VehicleType[];
+  difficulty?: number;
+  lodging?: string;
+  /** Minor units */
+  price?: number;
+  visibility?: TripVisibility;
+  status?: 'published';
+};
+export type Health = {
+  status: 'ok';
+};
+export type Me = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  phone: string;
+  regionIds: string[];
+  isGuide: boolean;
+  isModerator: boolean;
+  isFindableByPhone: boolean;
+  sharesContactsWithGuides: boolean;
+  emergencyContact: string;
+  createdAt: string;
+};
+export type MeUpdate = {
+  name?: string;
+  regionIds?: string[];
+  isFindableByPhone?: boolean;
+  sharesContactsWithGuides?: boolean;
+  emergencyContact?: string;
+};
+export type VerificationStatus = 'waiting' | 'verified' | 'expired';
+export type Verification = {
+  id: string;
+  callInNumber: string;
+  status: VerificationStatus;
+  expiresAt: string;
+};
+export type VerificationCreate = {
+  phone: string;
+  deviceName?: string;
+};
+export type VerificationResult = {
+  id: string;
+  callInNumber: string;
+  status: VerificationStatus;
+  expiresAt: string;
+  accessToken?: string | null;
+  refreshToken?: string | null;
+  user?: Me | null;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type Region = {
+  id: string;
+  name: string;
+  nameRu: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type PageRegion = {
+  items: Region[];
+  nextCursor: string | null;
+};
+export const {
+  useListTripsQuery,
+  useCreateTripMutation,
+  useGetTripQuery,
+  useUpdateTripMutation,
+  useJoinTripMutation,
+  useLeaveTripMutation,
+  useGetHealthQuery,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useCreateVerificationMutation,
+  useGetVerificationQuery,
+  useRefreshTokensMutation,
+  useSignOutMutation,
+  useListRegionsQuery,
+} = injectedRtkApi;

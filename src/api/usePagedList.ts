@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { type ListArgument, type ListItem, type ListName, pagedApi } from './pagedApi';
+
+export interface PagedListState<Item> {
+  /** Undefined until the first page for the current argument is available. */
+  items: Item[] | undefined;
+  error: unknown;
+  isFetching: boolean;
+  isLoadingMore: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+  refetch: () => Promise<unknown>;
+}
+
+/** Pages a generated list endpoint, such as `usePagedList('listTrips', filters)`. */
+export function usePagedList<Name extends ListName>(
+  name: Name,
+  argument: ListArgument<Name>,
+  options?: { skip: boolean },
+): PagedListState<ListItem<Name>> {
+  const query = pagedApi.useGetPagesInfiniteQuery({ name, argument: argument ?? {} }, options);
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items as ListItem<Name>[]), [pages]);
+  return {
+    items,
+    error: query.error,
+    isFetching: query.isFetching,
+    isLoadingMore: query.isFetchingNextPage,
+    hasMore: query.hasNextPage,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching) {
+        void query.fetchNextPage();
+      }
+    },
+    refetch: async () => query.refetch(),
+  };
+}

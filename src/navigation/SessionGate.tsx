@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { NameScreen } from '../screens/auth/NameScreen';
+import { RegionPicker } from '../screens/auth/RegionPicker';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CurrentUserContext, useAppSelector } from '../store/hooks';
+import { BackgroundServices } from './BackgroundServices';
+import { Navigation } from './Navigation';
+import { usePendingLink } from './usePendingLink';
+
+/** Shows sign-in, then the first-run steps, then the app. */
+export function SessionGate(): ReactElement {
+  const user = useAppSelector(state => state.session.user);
+  const getInitialUrl = usePendingLink(Boolean(user?.name && user.regionIds.length));
+
+  if (!user) {
+    return <SignInScreen />;
+  }
+
+  function renderStep(): ReactElement {
+    if (user?.regionIds.length === 0) {
+      return <RegionPicker />;
+    }
+    return user?.name ? <Navigation getInitialUrl={getInitialUrl} /> : <NameScreen />;
+  }
+
+  return (
+    <CurrentUserContext value={user}>
+      <BackgroundServices />
+      {renderStep()}
+    </CurrentUserContext>
+  );
+}

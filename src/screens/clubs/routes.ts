@@ -1,0 +1,3 @@
+export const clubsScreens = {};
+
+export const clubsTabs = {};

@@ -1,0 +1,3 @@
+export const garageScreens = {};
+
+export const garageTabs = {};

@@ -1,0 +1,3 @@
+export const storiesScreens = {};
+
+export const storiesTabs = {};

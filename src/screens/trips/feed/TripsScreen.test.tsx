@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTrip } from '../../../../test/builders/trips';
+import { buildPage } from '../../../../test/builders/users';
+import { dropConnection } from '../../../../test/FakeServer';
+import { advanceTime, press, renderApp } from '../../../../test/renderApp';
+
+test('an empty feed offers to change regions', async () => {
+  await renderApp();
+  expect(await screen.findByRole('button', { name: 'Change regions' })).toBeOnTheScreen();
+});
+
+test('a vehicle chip filters the feed', async () => {
+  const { server } = await renderApp();
+  await press('Enduro', 'checkbox');
+  expect(server.listRequests('GET /trips').at(-1).params.vehicleTypes).toEqual(['enduro']);
+});
+
+test('the feed shows its saved copy after an offline restart', async () => {
+  await renderApp({ routes: { 'GET /trips': buildPage([buildTrip()]) } });
+  await advanceTime(2_000);
+  screen.unmount();
+  await renderApp({ routes: { 'GET /trips': dropConnection } });
+  expect(await screen.findByText('Ladoga skerries')).toBeOnTheScreen();
+});

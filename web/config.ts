@@ -1,0 +1,6 @@
+import type { AppConfig } from '../src/config';
+
+export const browserConfig: AppConfig = {
+  apiUrl: `${window.location.origin}/api`,
+  webUrl: window.location.origin,
+};
