@@ -1,0 +1,21 @@
+/** The date in Moscow, where the test browser is. */
+export function getDate(daysFromToday) {
+  const date = new Date(Date.now() + daysFromToday * 86_400_000);
+  return date.toLocaleDateString('en-CA', { timeZone: 'Europe/Moscow' });
+}
+
+export function createTrip(guide, overrides = {}) {
+  return guide.api.post('/trips', {
+    regionId: guide.user.regionIds[0],
+    title: 'Forest loop',
+    startDate: getDate(7),
+    endDate: getDate(7),
+    meetLat: 56.86,
+    meetLng: 35.91,
+    meetLabel: 'Old bridge',
+    seats: 8,
+    vehicleTypes: ['atv'],
+    difficulty: 3,
+    ...overrides,
+  });
+}
