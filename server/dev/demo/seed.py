@@ -1,6 +1,15 @@
 from sqlalchemy import func, select
 
+from dev.demo.chats import seed_chats
+from dev.demo.clubs import seed_clubs
 from dev.demo.context import DemoContext
+from dev.demo.garage import seed_garage
+from dev.demo.market import seed_market
+from dev.demo.moderation import seed_moderation
+from dev.demo.places import seed_places
+from dev.demo.relations import seed_relations
+from dev.demo.stories import seed_stories
+from dev.demo.tracks import seed_tracks
 from dev.demo.trips import seed_trips
 from dev.demo.users import seed_users
 from koleya.adapters import Adapters
@@ -11,7 +20,16 @@ from koleya.users.models import User
 
 SEEDS = (
     seed_users,
+    seed_relations,
+    seed_garage,
+    seed_clubs,
+    seed_tracks,
+    seed_places,
     seed_trips,
+    seed_chats,
+    seed_stories,
+    seed_market,
+    seed_moderation,
 )
 
 

@@ -1,0 +1,5 @@
+from dev.demo.context import DemoContext
+
+
+async def seed_market(context: DemoContext) -> None:
+    pass

@@ -1,0 +1,5 @@
+from dev.demo.context import DemoContext
+
+
+async def seed_moderation(context: DemoContext) -> None:
+    pass

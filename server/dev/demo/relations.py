@@ -1,0 +1,5 @@
+from dev.demo.context import DemoContext
+
+
+async def seed_relations(context: DemoContext) -> None:
+    pass
