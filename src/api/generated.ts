@@ -1,13 +1,19 @@
-import { baseApi as api } from './baseApi';
-export const addTagTypes = ['trips', 'users', 'health', 'auth', 'regions'] as const;
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "trips",
+  "users",
+  "health",
+  "auth",
+  "regions",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       listTrips: build.query<ListTripsApiResponse, ListTripsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/trips`,
           params: {
             vehicleTypes: queryArg.vehicleTypes,
@@ -16,115 +22,129 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['trips'],
+        providesTags: ["trips"],
       }),
       createTrip: build.mutation<CreateTripApiResponse, CreateTripApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/trips`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.tripCreate,
         }),
-        invalidatesTags: ['trips', 'users'],
+        invalidatesTags: ["trips", "users"],
       }),
       getTrip: build.query<GetTripApiResponse, GetTripApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['trips'],
+        providesTags: ["trips"],
       }),
       updateTrip: build.mutation<UpdateTripApiResponse, UpdateTripApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.tripUpdate,
         }),
-        invalidatesTags: ['trips'],
+        invalidatesTags: ["trips"],
       }),
       joinTrip: build.mutation<JoinTripApiResponse, JoinTripApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['trips'],
+        invalidatesTags: ["trips"],
       }),
       leaveTrip: build.mutation<LeaveTripApiResponse, LeaveTripApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['trips'],
+        invalidatesTags: ["trips"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['users'],
+        providesTags: ["users"],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.meUpdate,
         }),
-        invalidatesTags: ['users', 'trips'],
+        invalidatesTags: ["users", "trips"],
       }),
-      createVerification: build.mutation<CreateVerificationApiResponse, CreateVerificationApiArg>({
-        query: queryArg => ({
+      createVerification: build.mutation<
+        CreateVerificationApiResponse,
+        CreateVerificationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/verifications`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.verificationCreate,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      getVerification: build.query<GetVerificationApiResponse, GetVerificationApiArg>({
-        query: queryArg => ({
+      getVerification: build.query<
+        GetVerificationApiResponse,
+        GetVerificationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/verifications/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['auth'],
+        providesTags: ["auth"],
       }),
-      refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
-        query: queryArg => ({
+      refreshTokens: build.mutation<
+        RefreshTokensApiResponse,
+        RefreshTokensApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/refresh`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.refreshRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
-        invalidatesTags: ['auth'],
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
       }),
       listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
         query: () => ({ url: `/regions` }),
-        providesTags: ['regions'],
+        providesTags: ["regions"],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
-export type ListTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListTripsApiResponse =
+  /** status 200 Successful Response */ PageTripSummary;
 export type ListTripsApiArg = {
   vehicleTypes?: VehicleType[];
   difficulties?: number[];
   cursor?: string | null;
   limit?: number;
 };
-export type CreateTripApiResponse = /** status 201 Successful Response */ TripDetail;
+export type CreateTripApiResponse =
+  /** status 201 Successful Response */ TripDetail;
 export type CreateTripApiArg = {
   tripCreate: TripCreate;
 };
-export type GetTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type GetTripApiResponse =
+  /** status 200 Successful Response */ TripDetail;
 export type GetTripApiArg = {
   id: string;
 };
-export type UpdateTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type UpdateTripApiResponse =
+  /** status 200 Successful Response */ TripDetail;
 export type UpdateTripApiArg = {
   id: string;
   tripUpdate: TripUpdate;
 };
-export type JoinTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type JoinTripApiResponse =
+  /** status 200 Successful Response */ TripDetail;
 export type JoinTripApiArg = {
   id: string;
 };
@@ -140,25 +160,29 @@ export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   meUpdate: MeUpdate;
 };
-export type CreateVerificationApiResponse = /** status 201 Successful Response */ Verification;
+export type CreateVerificationApiResponse =
+  /** status 201 Successful Response */ Verification;
 export type CreateVerificationApiArg = {
   verificationCreate: VerificationCreate;
 };
-export type GetVerificationApiResponse = /** status 200 Successful Response */ VerificationResult;
+export type GetVerificationApiResponse =
+  /** status 200 Successful Response */ VerificationResult;
 export type GetVerificationApiArg = {
   id: string;
 };
-export type RefreshTokensApiResponse = /** status 200 Successful Response */ TokenPair;
+export type RefreshTokensApiResponse =
+  /** status 200 Successful Response */ TokenPair;
 export type RefreshTokensApiArg = {
   refreshRequest: RefreshRequest;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type ListRegionsApiResponse = /** status 200 Successful Response */ PageRegion;
+export type ListRegionsApiResponse =
+  /** status 200 Successful Response */ PageRegion;
 export type ListRegionsApiArg = void;
-export type VehicleType = 'buggy_utv' | 'atv' | 'suv' | 'snowmobile' | 'enduro';
-export type TripVisibility = 'open' | 'club' | 'link';
-export type TripStatus = 'draft' | 'published' | 'completed' | 'cancelled';
+export type VehicleType = "buggy_utv" | "atv" | "suv" | "snowmobile" | "enduro";
+export type TripVisibility = "open" | "club" | "link";
+export type TripStatus = "draft" | "published" | "completed" | "cancelled";
 export type UserSummary = {
   id: string;
   name: string;
@@ -237,7 +261,7 @@ export type TripCreate = {
   /** Minor units */
   price?: number;
   visibility?: TripVisibility;
-  status?: 'draft' | 'published';
+  status?: "draft" | "published";
 };
 export type TripUpdate = {
   regionId?: string;
@@ -257,10 +281,10 @@ export type TripUpdate = {
   /** Minor units */
   price?: number;
   visibility?: TripVisibility;
-  status?: 'published';
+  status?: "published";
 };
 export type Health = {
-  status: 'ok';
+  status: "ok";
 };
 export type Me = {
   id: string;
@@ -282,7 +306,7 @@ export type MeUpdate = {
   sharesContactsWithGuides?: boolean;
   emergencyContact?: string;
 };
-export type VerificationStatus = 'waiting' | 'verified' | 'expired';
+export type VerificationStatus = "waiting" | "verified" | "expired";
 export type Verification = {
   id: string;
   callInNumber: string;

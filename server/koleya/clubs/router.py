@@ -1,3 +1,7 @@
+from importlib import import_module
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["clubs"])
+import_module("koleya.clubs.models")
+
+router = APIRouter()

@@ -1,0 +1,45 @@
+"""Who may see and do what in a club. Every list, detail and action uses these conditions.
+
+They read `viewer_id`.
+"""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
+from sqlalchemy.orm import aliased
+
+from koleya.clubs.models import Club, ClubNews, ClubRole, Membership, MembershipStatus
+from koleya.core.database import VIEWER_ID, inline_enum
+from koleya.users.access import UserId, is_not_blocked_by_viewer
+
+ClubId = SQLColumnExpression[Any]
+
+
+def has_club_role(user_id: UserId, club_id: ClubId, *roles: ClubRole) -> ColumnElement[bool]:
+    """`user_id` is a member of `club_id` with one of `roles`, or with any role if none is given."""
+    membership = aliased(Membership)
+    condition = exists().where(
+        membership.user_id == user_id,
+        membership.club_id == club_id,
+        membership.status == inline_enum(MembershipStatus.MEMBER),
+    )
+    if roles:
+        condition = condition.where(membership.role.in_([inline_enum(role) for role in roles]))
+    return condition.correlate_except(membership)
+
+
+def is_club_member(club_id: ClubId) -> ColumnElement[bool]:
+    return has_club_role(VIEWER_ID, club_id)
+
+
+def is_club_admin(club_id: ClubId) -> ColumnElement[bool]:
+    """The owner is an admin too."""
+    return has_club_role(VIEWER_ID, club_id, ClubRole.OWNER, ClubRole.ADMIN)
+
+
+# The photo, the news and the member list. The chat and club trips always need membership.
+IS_CONTENT_VISIBLE = or_(~Club.is_closed, is_club_member(Club.id))
+# Needs `Club` joined. Admins still see a blocked author's news, because they manage it.
+IS_NEWS_VISIBLE = and_(
+    IS_CONTENT_VISIBLE, or_(is_not_blocked_by_viewer(ClubNews.author_id), is_club_admin(Club.id))
+)
