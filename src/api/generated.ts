@@ -3,6 +3,7 @@ export const addTagTypes = [
   "trips",
   "users",
   "health",
+  "garage",
   "auth",
   "regions",
 ] as const;
@@ -63,6 +64,113 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      getGarage: build.query<GetGarageApiResponse, GetGarageApiArg>({
+        query: () => ({ url: `/garage` }),
+        providesTags: ["garage"],
+      }),
+      createVehicle: build.mutation<
+        CreateVehicleApiResponse,
+        CreateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/vehicles`,
+          method: "POST",
+          body: queryArg.vehicleCreate,
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      updateVehicle: build.mutation<
+        UpdateVehicleApiResponse,
+        UpdateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/vehicles/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.vehicleUpdate,
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      deleteVehicle: build.mutation<
+        DeleteVehicleApiResponse,
+        DeleteVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/vehicles/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      updateVehicleReading: build.mutation<
+        UpdateVehicleReadingApiResponse,
+        UpdateVehicleReadingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/vehicles/${encodeURIComponent(String(queryArg.id))}/reading`,
+          method: "PUT",
+          body: queryArg.readingUpdate,
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      createServiceEntry: build.mutation<
+        CreateServiceEntryApiResponse,
+        CreateServiceEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/entries`,
+          method: "POST",
+          body: queryArg.serviceEntryCreate,
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      updateServiceEntry: build.mutation<
+        UpdateServiceEntryApiResponse,
+        UpdateServiceEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/entries/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.serviceEntryUpdate,
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      deleteServiceEntry: build.mutation<
+        DeleteServiceEntryApiResponse,
+        DeleteServiceEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/entries/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      resetChecklist: build.mutation<
+        ResetChecklistApiResponse,
+        ResetChecklistApiArg
+      >({
+        query: () => ({ url: `/garage/checklist/reset`, method: "POST" }),
+        invalidatesTags: ["garage"],
+      }),
+      saveChecklistItem: build.mutation<
+        SaveChecklistItemApiResponse,
+        SaveChecklistItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/checklist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.checklistItemUpdate,
+        }),
+        invalidatesTags: ["garage"],
+      }),
+      deleteChecklistItem: build.mutation<
+        DeleteChecklistItemApiResponse,
+        DeleteChecklistItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/garage/checklist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["garage"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -154,6 +262,50 @@ export type LeaveTripApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type GetGarageApiResponse = /** status 200 Successful Response */ Garage;
+export type GetGarageApiArg = void;
+export type CreateVehicleApiResponse = unknown;
+export type CreateVehicleApiArg = {
+  vehicleCreate: VehicleCreate;
+};
+export type UpdateVehicleApiResponse = unknown;
+export type UpdateVehicleApiArg = {
+  id: string;
+  vehicleUpdate: VehicleUpdate;
+};
+export type DeleteVehicleApiResponse = unknown;
+export type DeleteVehicleApiArg = {
+  id: string;
+};
+export type UpdateVehicleReadingApiResponse = unknown;
+export type UpdateVehicleReadingApiArg = {
+  id: string;
+  readingUpdate: ReadingUpdate;
+};
+export type CreateServiceEntryApiResponse = unknown;
+export type CreateServiceEntryApiArg = {
+  serviceEntryCreate: ServiceEntryCreate;
+};
+export type UpdateServiceEntryApiResponse = unknown;
+export type UpdateServiceEntryApiArg = {
+  id: string;
+  serviceEntryUpdate: ServiceEntryUpdate;
+};
+export type DeleteServiceEntryApiResponse = unknown;
+export type DeleteServiceEntryApiArg = {
+  id: string;
+};
+export type ResetChecklistApiResponse = unknown;
+export type ResetChecklistApiArg = void;
+export type SaveChecklistItemApiResponse = unknown;
+export type SaveChecklistItemApiArg = {
+  id: string;
+  checklistItemUpdate: ChecklistItemUpdate;
+};
+export type DeleteChecklistItemApiResponse = unknown;
+export type DeleteChecklistItemApiArg = {
+  id: string;
+};
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
@@ -286,6 +438,104 @@ export type TripUpdate = {
 export type Health = {
   status: "ok";
 };
+export type Meter = "km" | "hours";
+export type VehicleDetail = {
+  id: string;
+  type: VehicleType;
+  modelId: string | null;
+  modelName: string;
+  nickname: string;
+  year: number | null;
+  meter: Meter;
+  reading: number;
+  readingUpdatedAt: string;
+  intervals: {
+    [key: string]: number;
+  };
+};
+export type JobCode =
+  | "oil"
+  | "oil_filter"
+  | "air_filter"
+  | "gearbox"
+  | "cvt_belt"
+  | "chain"
+  | "spark_plugs"
+  | "brakes"
+  | "coolant"
+  | "tyres"
+  | "repair"
+  | "other";
+export type ServiceEntryDetail = {
+  id: string;
+  vehicleId: string;
+  date: string;
+  reading: number;
+  cost: number;
+  note: string;
+  jobCodes: JobCode[];
+};
+export type ChecklistItemDetail = {
+  id: string;
+  /** Null for an item of the app's starter list */
+  label: string | null;
+  checked: boolean;
+  isDeleted: boolean;
+};
+export type Garage = {
+  vehicles: VehicleDetail[];
+  entries: ServiceEntryDetail[];
+  checklistItems: ChecklistItemDetail[];
+};
+export type VehicleCreate = {
+  id?: string;
+  type: VehicleType;
+  modelId?: string | null;
+  modelName: string;
+  nickname?: string;
+  year?: number | null;
+  meter: Meter;
+  reading?: number;
+  readingUpdatedAt?: string;
+};
+export type VehicleUpdate = {
+  type?: VehicleType;
+  modelId?: string | null;
+  modelName?: string;
+  nickname?: string;
+  year?: number | null;
+  meter?: Meter;
+  /** Merged by job code. 0 switches a job off; null restores its default. */
+  intervals?: {
+    [key: string]: number | null;
+  };
+};
+export type ReadingUpdate = {
+  reading: number;
+  editedAt: string;
+};
+export type ServiceEntryCreate = {
+  id?: string;
+  vehicleId: string;
+  date: string;
+  reading: number;
+  /** Minor units */
+  cost?: number;
+  note?: string;
+  jobCodes: JobCode[];
+};
+export type ServiceEntryUpdate = {
+  date?: string;
+  reading?: number;
+  /** Minor units */
+  cost?: number;
+  note?: string;
+  jobCodes?: JobCode[];
+};
+export type ChecklistItemUpdate = {
+  label?: string;
+  checked?: boolean;
+};
 export type Me = {
   id: string;
   name: string;
@@ -353,6 +603,17 @@ export const {
   useJoinTripMutation,
   useLeaveTripMutation,
   useGetHealthQuery,
+  useGetGarageQuery,
+  useCreateVehicleMutation,
+  useUpdateVehicleMutation,
+  useDeleteVehicleMutation,
+  useUpdateVehicleReadingMutation,
+  useCreateServiceEntryMutation,
+  useUpdateServiceEntryMutation,
+  useDeleteServiceEntryMutation,
+  useResetChecklistMutation,
+  useSaveChecklistItemMutation,
+  useDeleteChecklistItemMutation,
   useGetMeQuery,
   useUpdateMeMutation,
   useCreateVerificationMutation,
