@@ -4,6 +4,15 @@ export const addTagTypes = [
   "users",
   "health",
   "garage",
+  "moderation",
+  "stories",
+  "chats",
+  "clubs",
+  "market",
+  "notifications",
+  "places",
+  "tracks",
+  "lookup",
   "auth",
   "regions",
 ] as const;
@@ -172,6 +181,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["garage"],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportCreate,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["users"],
@@ -182,7 +201,122 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.meUpdate,
         }),
-        invalidatesTags: ["users", "trips"],
+        invalidatesTags: [
+          "users",
+          "trips",
+          "stories",
+          "chats",
+          "clubs",
+          "market",
+          "notifications",
+          "places",
+          "tracks",
+        ],
+      }),
+      listFollowedUsers: build.query<
+        ListFollowedUsersApiResponse,
+        ListFollowedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/following`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["users"],
+      }),
+      listFollowers: build.query<ListFollowersApiResponse, ListFollowersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/followers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["users"],
+        },
+      ),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["users"],
+      }),
+      findUsersByPhone: build.mutation<
+        FindUsersByPhoneApiResponse,
+        FindUsersByPhoneApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/lookup`,
+          method: "POST",
+          body: queryArg.phoneLookup,
+        }),
+        invalidatesTags: ["lookup"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["users"],
+      }),
+      followUser: build.mutation<FollowUserApiResponse, FollowUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/follow`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["users", "trips", "stories"],
+      }),
+      unfollowUser: build.mutation<UnfollowUserApiResponse, UnfollowUserApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}/follow`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["users", "trips", "stories"],
+        },
+      ),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: [
+          "users",
+          "trips",
+          "stories",
+          "chats",
+          "clubs",
+          "market",
+          "notifications",
+          "places",
+          "tracks",
+        ],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: [
+          "users",
+          "trips",
+          "stories",
+          "chats",
+          "clubs",
+          "market",
+          "notifications",
+          "places",
+          "tracks",
+        ],
       }),
       createVerification: build.mutation<
         CreateVerificationApiResponse,
@@ -306,11 +440,59 @@ export type DeleteChecklistItemApiResponse = unknown;
 export type DeleteChecklistItemApiArg = {
   id: string;
 };
+export type CreateReportApiResponse =
+  /** status 201 Successful Response */ ReportReceipt;
+export type CreateReportApiArg = {
+  reportCreate: ReportCreate;
+};
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   meUpdate: MeUpdate;
+};
+export type ListFollowedUsersApiResponse =
+  /** status 200 Successful Response */ PageRelatedUser;
+export type ListFollowedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListFollowersApiResponse =
+  /** status 200 Successful Response */ PageRelatedUser;
+export type ListFollowersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListBlockedUsersApiResponse =
+  /** status 200 Successful Response */ PageUserSummary;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type FindUsersByPhoneApiResponse =
+  /** status 200 Successful Response */ PhoneMatches;
+export type FindUsersByPhoneApiArg = {
+  phoneLookup: PhoneLookup;
+};
+export type GetUserApiResponse = /** status 200 Successful Response */ Profile;
+export type GetUserApiArg = {
+  id: string;
+};
+export type FollowUserApiResponse = unknown;
+export type FollowUserApiArg = {
+  id: string;
+};
+export type UnfollowUserApiResponse = unknown;
+export type UnfollowUserApiArg = {
+  id: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  id: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  id: string;
 };
 export type CreateVerificationApiResponse =
   /** status 201 Successful Response */ Verification;
@@ -536,6 +718,31 @@ export type ChecklistItemUpdate = {
   label?: string;
   checked?: boolean;
 };
+export type ReportReceipt = {
+  id: string;
+};
+export type ReportTargetType =
+  | "user"
+  | "trip"
+  | "trip_review"
+  | "message"
+  | "club"
+  | "club_news"
+  | "story"
+  | "comment"
+  | "listing"
+  | "track"
+  | "place"
+  | "place_review";
+export type ReportReason =
+  "spam" | "abuse" | "fraud" | "danger" | "inappropriate" | "other";
+export type ReportCreate = {
+  id?: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  reason: ReportReason;
+  comment?: string;
+};
 export type Me = {
   id: string;
   name: string;
@@ -555,6 +762,41 @@ export type MeUpdate = {
   isFindableByPhone?: boolean;
   sharesContactsWithGuides?: boolean;
   emergencyContact?: string;
+};
+export type RelatedUser = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  isFollowed: boolean;
+};
+export type PageRelatedUser = {
+  items: RelatedUser[];
+  nextCursor: string | null;
+};
+export type PageUserSummary = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type PhoneMatches = {
+  items: RelatedUser[];
+};
+export type PhoneLookup = {
+  phones: string[];
+};
+export type Profile = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  isFollowed: boolean;
+  regionIds: string[];
+  isGuide: boolean;
+  createdAt: string;
+  followerCount: number;
+  followingCount: number;
+  /** The viewer has blocked this user */
+  isBlocked: boolean;
+  /** The viewer may follow and message this user */
+  canContact: boolean;
 };
 export type VerificationStatus = "waiting" | "verified" | "expired";
 export type Verification = {
@@ -614,8 +856,18 @@ export const {
   useResetChecklistMutation,
   useSaveChecklistItemMutation,
   useDeleteChecklistItemMutation,
+  useCreateReportMutation,
   useGetMeQuery,
   useUpdateMeMutation,
+  useListFollowedUsersQuery,
+  useListFollowersQuery,
+  useListBlockedUsersQuery,
+  useFindUsersByPhoneMutation,
+  useGetUserQuery,
+  useFollowUserMutation,
+  useUnfollowUserMutation,
+  useBlockUserMutation,
+  useUnblockUserMutation,
   useCreateVerificationMutation,
   useGetVerificationQuery,
   useRefreshTokensMutation,

@@ -21,3 +21,7 @@ def is_not_blocked_by_viewer(author_id: UserId) -> ColumnElement[bool]:
 def is_followed_by_viewer(user_id: UserId) -> ColumnElement[bool]:
     condition = exists().where(Follow.follower_id == VIEWER_ID, Follow.followed_id == user_id)
     return condition.correlate_except(Follow)
+
+
+def is_blocked_either_way(user_id: UserId) -> ColumnElement[bool]:
+    return has_blocked(VIEWER_ID, user_id) | has_blocked(user_id, VIEWER_ID)

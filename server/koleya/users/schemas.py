@@ -6,6 +6,8 @@ from pydantic import Field
 
 from koleya.core.schemas import ApiModel, Omittable, PatchModel, ShortText, Text
 
+MAXIMUM_LOOKUP_PHONES = 5_000
+
 
 class UserSummary(ApiModel):
     """What any rider may know about another. It never includes the phone number."""
@@ -13,6 +15,29 @@ class UserSummary(ApiModel):
     id: UUID
     name: str
     avatar_url: str | None
+
+
+class RelatedUser(UserSummary):
+    is_followed: bool
+
+
+class Profile(RelatedUser):
+    region_ids: list[UUID]
+    is_guide: bool
+    created_at: datetime
+    follower_count: int
+    following_count: int
+    is_blocked: bool = Field(description="The viewer has blocked this user")
+    can_contact: bool = Field(description="The viewer may follow and message this user")
+
+
+class PhoneLookup(ApiModel):
+    # Address books hold short codes and notes too, so an invalid number is skipped, not refused.
+    phones: list[Annotated[str, Field(max_length=100)]] = Field(max_length=MAXIMUM_LOOKUP_PHONES)
+
+
+class PhoneMatches(ApiModel):
+    items: list[RelatedUser]
 
 
 class Me(UserSummary):
