@@ -1,0 +1,7 @@
+from koleya.core.schemas import ApiModel
+
+
+class UploadedPhoto(ApiModel):
+    url: str
+    width: int
+    height: int
