@@ -1,9 +1,12 @@
 from dev.call_in_gateway import FakeCallInGateway
+from dev.settings import get_media_directory
 from koleya.adapters import Adapters
 from koleya.core.settings import Settings
+from koleya.media.storage import MediaStorage
 
 
 def create_dev_adapters(settings: Settings) -> Adapters:
     return Adapters(
         call_in_gateway=FakeCallInGateway(),
+        media_storage=MediaStorage(get_media_directory(settings)),
     )

@@ -1,9 +1,12 @@
 """Creation of the development and test databases."""
 
+import shutil
+
 from redis import Redis, RedisError
 from sqlalchemy import NullPool, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError
 
+from dev.settings import get_media_directory
 from koleya.core.migrations import upgrade_database
 from koleya.core.settings import Settings
 
@@ -54,4 +57,5 @@ def prepare_database(settings: Settings, *, replace: bool) -> None:
     create_database(settings.database_url, replace=replace)
     if replace:
         delete_redis_keys(settings)
+        shutil.rmtree(get_media_directory(settings), ignore_errors=True)
     upgrade_database(settings.database_url)

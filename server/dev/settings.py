@@ -1,4 +1,7 @@
+from pathlib import Path
+
 from pydantic import SecretStr
+from sqlalchemy import make_url
 
 from koleya.core.settings import Settings
 
@@ -12,3 +15,10 @@ class DevSettings(Settings):
     api_port: int = 8000
     verification_phone_limit: str = "1000000/hour"
     verification_address_limit: str = "1000000/hour"
+
+
+def get_media_directory(settings: Settings) -> Path:
+    """One temporary directory per database. The system's own would be emptied by a reboot."""
+    return (
+        Path(__file__).parents[1] / "tmp" / "media" / str(make_url(settings.database_url).database)
+    )

@@ -9,11 +9,17 @@ from koleya.auth.tasks import delete_expired_sign_in_records
 from koleya.core.resources import Resources, create_celery
 from koleya.core.settings import Settings
 from koleya.core.tasks import Task, get_task_name
+from koleya.media.tasks import delete_unreferenced_media
 
 
 def list_tasks(adapters: Adapters) -> list[Task]:
     return [
         Task(delete_expired_sign_in_records, interval=timedelta(hours=1)),
+        Task(
+            delete_unreferenced_media,
+            interval=timedelta(hours=1),
+            dependencies={"storage": adapters.media_storage},
+        ),
     ]
 
 

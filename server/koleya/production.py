@@ -2,13 +2,14 @@
 
 from typing import Annotated
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import DirectoryPath, Field, SecretStr, field_validator
 from pydantic_settings import NoDecode
 
 from koleya.adapters import Adapters
 from koleya.auth.gateway import WebhookCallInGateway
 from koleya.core.phones import Phone
 from koleya.core.settings import MINIMUM_SECRET_LENGTH, Settings
+from koleya.media.storage import MediaStorage
 
 MINIMUM_DISTINCT_SECRET_CHARACTERS = 10
 
@@ -16,6 +17,7 @@ MINIMUM_DISTINCT_SECRET_CHARACTERS = 10
 class ProductionSettings(Settings):
     call_in_secret: SecretStr = Field(min_length=MINIMUM_SECRET_LENGTH)
     call_in_numbers: Annotated[list[Phone], NoDecode] = Field(min_length=1)
+    media_directory: DirectoryPath
 
     @field_validator("call_in_numbers", mode="before")
     @classmethod
@@ -33,4 +35,5 @@ class ProductionSettings(Settings):
 def create_production_adapters(settings: ProductionSettings) -> Adapters:
     return Adapters(
         call_in_gateway=WebhookCallInGateway(settings.call_in_numbers, settings.call_in_secret),
+        media_storage=MediaStorage(settings.media_directory),
     )

@@ -74,6 +74,23 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.bodyUploadPhoto,
+        }),
+        invalidatesTags: [],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.name))}.jpg`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: [],
+      }),
       getGarage: build.query<GetGarageApiResponse, GetGarageApiArg>({
         query: () => ({ url: `/garage` }),
         providesTags: ["garage"],
@@ -396,6 +413,16 @@ export type LeaveTripApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type UploadPhotoApiResponse =
+  /** status 201 Successful Response */ UploadedPhoto;
+export type UploadPhotoApiArg = {
+  bodyUploadPhoto: BodyUploadPhoto;
+};
+export type GetPhotoApiResponse = unknown;
+export type GetPhotoApiArg = {
+  name: string;
+  variant?: Variant;
+};
 export type GetGarageApiResponse = /** status 200 Successful Response */ Garage;
 export type GetGarageApiArg = void;
 export type CreateVehicleApiResponse = unknown;
@@ -620,6 +647,15 @@ export type TripUpdate = {
 export type Health = {
   status: "ok";
 };
+export type UploadedPhoto = {
+  url: string;
+  width: number;
+  height: number;
+};
+export type BodyUploadPhoto = {
+  file: Blob;
+};
+export type Variant = "full" | "small";
 export type Meter = "km" | "hours";
 export type VehicleDetail = {
   id: string;
@@ -845,6 +881,8 @@ export const {
   useJoinTripMutation,
   useLeaveTripMutation,
   useGetHealthQuery,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
   useGetGarageQuery,
   useCreateVehicleMutation,
   useUpdateVehicleMutation,

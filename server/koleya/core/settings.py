@@ -27,6 +27,7 @@ class Settings(DatabaseSettings):
     database_pool_size: int = 10
     verification_phone_limit: str = "10/hour"
     verification_address_limit: str = "300/hour"
+    upload_limit: str = "200/hour"
 
     @property
     def redis_key_prefix(self) -> str:

@@ -60,13 +60,15 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
         # A damaged or mismatched profile is no reason to refuse the pixels.
         with suppress(ImageCms.PyCMSError):
             srgb = ImageCms.createProfile("sRGB")
-            image = ImageCms.profileToProfile(image, BytesIO(profile), srgb, outputMode="RGB") or image
+            image = (
+                ImageCms.profileToProfile(image, BytesIO(profile), srgb, outputMode="RGB") or image
+            )
     return image.convert("RGB")
 
 
-def limit_size(image: Image.Image, variant: Variant) -> None:
-    side = MAXIMUM_SIDES[variant]
-    image.thumbnail((side, side), Image.Resampling.LANCZOS)
+def get_variant_size(image: Image.Image, variant: Variant) -> tuple[int, int]:
+    scale = min(1, MAXIMUM_SIDES[variant] / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def decode_jpeg(file: BinaryIO) -> Image.Image:
@@ -78,9 +80,11 @@ def decode_jpeg(file: BinaryIO) -> Image.Image:
         with Image.open(file, formats=["JPEG"]) as image:
             if image.width * image.height > MAXIMUM_PIXEL_COUNT:
                 raise PhotoTooLargeError
-            limit_size(image, Variant.FULL)
+            size = get_variant_size(image, Variant.FULL)
+            # Lets the decoder skip detail that the resize would discard.
+            image.draft(None, size)
             orientation = image.getexif().get(ExifTags.Base.Orientation)
-            rgb_image = convert_to_srgb(image)
+            rgb_image = convert_to_srgb(image.resize(size, Image.Resampling.LANCZOS))
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -91,17 +95,15 @@ def decode_jpeg(file: BinaryIO) -> Image.Image:
 
 def encode_photo(image: Image.Image) -> EncodedPhoto:
     """Encode every variant of the RGB `image`, without metadata."""
-    image = image.copy()
-    # Pillow would write the comment that it keeps here.
-    image.info.clear()
-    width, height = image.size
     contents = {}
     for variant in Variant:
-        limit_size(image, variant)
+        resized = image.resize(get_variant_size(image, variant), Image.Resampling.LANCZOS)
+        # Pillow would write the comment that it keeps here.
+        resized.info.clear()
         buffer = BytesIO()
-        image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+        resized.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
         contents[variant] = buffer.getvalue()
-    return EncodedPhoto(width, height, contents)
+    return EncodedPhoto(image.width, image.height, contents)
 
 
 def normalize_photo(file: BinaryIO) -> EncodedPhoto:

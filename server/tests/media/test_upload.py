@@ -84,7 +84,9 @@ async def test_upload_photo_refuses_truncated_file(rider, byte_count):
 
 @pytest.mark.parametrize("side", [8_001, 60_000])
 async def test_upload_photo_refuses_more_than_64_megapixels(rider, side):
-    content = build_jpeg((257, 257)).replace(b"\x01\x01" * 2 + b"\x03", side.to_bytes(2) * 2 + b"\x03")
+    content = build_jpeg((257, 257)).replace(
+        b"\x01\x01" * 2 + b"\x03", side.to_bytes(2) * 2 + b"\x03"
+    )
     assert (await post_photo(rider, content)).json()["code"] == "photo_too_large"
 
 
