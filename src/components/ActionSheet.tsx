@@ -11,6 +11,8 @@ export interface SheetAction {
   icon: IconComponent;
   onPress: () => void;
   isDestructive?: boolean;
+  /** For an action that leads to another step of the same sheet. */
+  keepsSheetOpen?: boolean;
 }
 
 interface ActionSheetProps extends Omit<SheetProps, 'children'> {
@@ -21,29 +23,40 @@ interface ActionSheetProps extends Omit<SheetProps, 'children'> {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      <RowGroup>
-        {actions.map(
-          action =>
-            action && (
-              <ListRow
-                key={action.label}
-                title={action.label}
-                leading={
-                  <IconTile
-                    icon={action.icon}
-                    tone={action.isDestructive ? 'danger' : 'accent'}
-                    size={36}
-                  />
-                }
-                trailing={null}
-                onPress={() => {
-                  sheetProps.onClose();
-                  action.onPress();
-                }}
-              />
-            ),
-        )}
-      </RowGroup>
+      <ActionRows actions={actions} onClose={sheetProps.onClose} />
     </Sheet>
+  );
+}
+
+export function ActionRows({
+  actions,
+  onClose,
+}: Pick<ActionSheetProps, 'actions' | 'onClose'>): ReactElement {
+  return (
+    <RowGroup>
+      {actions.map(
+        action =>
+          action && (
+            <ListRow
+              key={action.label}
+              title={action.label}
+              leading={
+                <IconTile
+                  icon={action.icon}
+                  tone={action.isDestructive ? 'danger' : 'accent'}
+                  size={36}
+                />
+              }
+              trailing={null}
+              onPress={() => {
+                if (!action.keepsSheetOpen) {
+                  onClose();
+                }
+                action.onPress();
+              }}
+            />
+          ),
+      )}
+    </RowGroup>
   );
 }

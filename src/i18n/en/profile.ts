@@ -1,1 +1,51 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  followerCount_one: '{{count}} follower',
+  followerCount_other: '{{count}} followers',
+  memberSince: 'since {{date}}',
+  message: 'Message',
+  messageLabel: 'Message {{name}}',
+  share: 'Share profile',
+  shareMessage: '{{name}} on Koleya',
+  blockedNotice: 'You blocked this rider. Their posts and messages are hidden from you.',
+  unreachableNotice: "You can't follow or message this rider.",
+  edit: {
+    title: 'Edit profile',
+    addPhoto: 'Add photo',
+    changePhoto: 'Change photo',
+    removePhoto: 'Remove photo',
+  },
+  follow: {
+    action: 'Follow',
+    actionLabel: 'Follow {{name}}',
+    active: 'Following',
+    activeLabel: 'Following {{name}}',
+  },
+  block: {
+    action: 'Block',
+    title: 'Block {{name}}?',
+    message:
+      "They won't be able to message you, follow you or join your trips, and you won't see what they post. We don't notify them.",
+    done: '{{name}} is blocked',
+  },
+  unblock: { action: 'Unblock', label: 'Unblock {{name}}', done: '{{name}} is unblocked' },
+  report: {
+    action: 'Report',
+    title: "What's wrong?",
+    reason: 'Reason',
+    reasonRequired: 'Choose a reason.',
+    reasons: {
+      spam: 'Spam',
+      abuse: 'Insults or threats',
+      fraud: 'Scam',
+      danger: 'Dangerous or illegal',
+      inappropriate: 'Indecent',
+      other: 'Something else',
+    },
+    comment: 'Details (optional)',
+    hint: 'Only moderators see who sent a report.',
+    submit: 'Send report',
+    done: 'Report sent. A moderator will look at it.',
+  },
+  errors: { follow_refused: "You can't follow this rider." },
+};

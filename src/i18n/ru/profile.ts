@@ -1,1 +1,57 @@
-export const profile = {};
+export const profile = {
+  title: 'Профиль',
+  followerCount_one: '{{count}} подписчик',
+  followerCount_few: '{{count}} подписчика',
+  followerCount_many: '{{count}} подписчиков',
+  followerCount_other: '{{count}} подписчика',
+  memberSince: 'с {{date}}',
+  message: 'Написать',
+  messageLabel: 'Написать: {{name}}',
+  share: 'Поделиться профилем',
+  shareMessage: '{{name}} в Колее',
+  blockedNotice: 'Вы заблокировали этого человека. Его публикации и сообщения от вас скрыты.',
+  unreachableNotice: 'Написать этому человеку или подписаться на него нельзя.',
+  edit: {
+    title: 'Изменить профиль',
+    addPhoto: 'Добавить фото',
+    changePhoto: 'Сменить фото',
+    removePhoto: 'Убрать фото',
+  },
+  follow: {
+    action: 'Подписаться',
+    actionLabel: 'Подписаться: {{name}}',
+    active: 'В подписках',
+    activeLabel: 'В подписках: {{name}}',
+  },
+  block: {
+    action: 'Заблокировать',
+    title: '{{name}}: заблокировать?',
+    message:
+      'Этот человек не сможет писать вам, подписываться на вас и записываться в ваши поездки, а вы не увидите его публикаций. Уведомления он не получит.',
+    done: '{{name}} теперь в чёрном списке',
+  },
+  unblock: {
+    action: 'Разблокировать',
+    label: 'Разблокировать: {{name}}',
+    done: '{{name}} больше не в чёрном списке',
+  },
+  report: {
+    action: 'Пожаловаться',
+    title: 'Что не так?',
+    reason: 'Причина',
+    reasonRequired: 'Выберите причину.',
+    reasons: {
+      spam: 'Спам',
+      abuse: 'Оскорбления, угрозы',
+      fraud: 'Обман',
+      danger: 'Опасно или незаконно',
+      inappropriate: 'Непристойно',
+      other: 'Другое',
+    },
+    comment: 'Подробности (по желанию)',
+    hint: 'Кто отправил жалобу, видят только модераторы.',
+    submit: 'Отправить жалобу',
+    done: 'Жалоба отправлена. Модератор её рассмотрит.',
+  },
+  errors: { follow_refused: 'На этого человека нельзя подписаться.' },
+};

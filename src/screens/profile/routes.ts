@@ -1,1 +1,5 @@
-export const profileScreens = {};
+import { ProfileScreen } from './ProfileScreen';
+
+export const profileScreens = {
+  Profile: { screen: ProfileScreen, linking: 'riders/:userId' },
+};
