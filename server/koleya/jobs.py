@@ -10,11 +10,13 @@ from koleya.core.resources import Resources, create_celery
 from koleya.core.settings import Settings
 from koleya.core.tasks import Task, get_task_name
 from koleya.media.tasks import delete_unreferenced_media
+from koleya.notifications.tasks import deliver_notification
 
 
 def list_tasks(adapters: Adapters) -> list[Task]:
     return [
         Task(delete_expired_sign_in_records, interval=timedelta(hours=1)),
+        Task(deliver_notification),
         Task(
             delete_unreferenced_media,
             interval=timedelta(hours=1),

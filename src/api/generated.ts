@@ -3,13 +3,15 @@ export const addTagTypes = [
   "trips",
   "users",
   "health",
+  "messages",
+  "unread",
+  "chats",
+  "notifications",
   "garage",
   "moderation",
   "stories",
-  "chats",
   "clubs",
   "market",
-  "notifications",
   "places",
   "tracks",
   "lookup",
@@ -73,6 +75,122 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            after: queryArg.after,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      deleteMessage: build.mutation<
+        DeleteMessageApiResponse,
+        DeleteMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["unread"],
+      }),
+      listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
+        query: (queryArg) => ({
+          url: `/chats`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["chats", "unread"],
+      }),
+      countUnreadMessages: build.query<
+        CountUnreadMessagesApiResponse,
+        CountUnreadMessagesApiArg
+      >({
+        query: () => ({ url: `/chats/unread-count` }),
+        providesTags: ["chats", "unread"],
+      }),
+      openDirectChat: build.mutation<
+        OpenDirectChatApiResponse,
+        OpenDirectChatApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/chats/direct`,
+          method: "POST",
+          body: queryArg.directChatCreate,
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      getChat: build.query<GetChatApiResponse, GetChatApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["chats"],
+      }),
+      markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/chats/${encodeURIComponent(String(queryArg.id))}/read`,
+            method: "PUT",
+            body: queryArg.readPosition,
+          }),
+          invalidatesTags: ["unread"],
+        },
+      ),
+      muteChat: build.mutation<MuteChatApiResponse, MuteChatApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}/mute`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      unmuteChat: build.mutation<UnmuteChatApiResponse, UnmuteChatApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.id))}/mute`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["chats"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: "PUT" }),
+        invalidatesTags: ["notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["notifications"],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
         query: (queryArg) => ({
@@ -413,6 +531,66 @@ export type LeaveTripApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type ListMessagesApiResponse =
+  /** status 200 Successful Response */ PageChatMessage;
+export type ListMessagesApiArg = {
+  id: string;
+  after?: number | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteMessageApiResponse = unknown;
+export type DeleteMessageApiArg = {
+  id: string;
+  messageId: string;
+};
+export type ListChatsApiResponse =
+  /** status 200 Successful Response */ PageChatSummary;
+export type ListChatsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadMessagesApiResponse =
+  /** status 200 Successful Response */ UnreadMessageCount;
+export type CountUnreadMessagesApiArg = void;
+export type OpenDirectChatApiResponse =
+  /** status 200 Successful Response */ ChatDetail;
+export type OpenDirectChatApiArg = {
+  directChatCreate: DirectChatCreate;
+};
+export type GetChatApiResponse =
+  /** status 200 Successful Response */ ChatDetail;
+export type GetChatApiArg = {
+  id: string;
+};
+export type MarkChatReadApiResponse = unknown;
+export type MarkChatReadApiArg = {
+  id: string;
+  readPosition: ReadPosition;
+};
+export type MuteChatApiResponse = unknown;
+export type MuteChatApiArg = {
+  id: string;
+};
+export type UnmuteChatApiResponse = unknown;
+export type UnmuteChatApiArg = {
+  id: string;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageNotificationItem;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadNotificationsApiResponse =
+  /** status 200 Successful Response */ UnreadNotificationCount;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  id: string;
+};
 export type UploadPhotoApiResponse =
   /** status 201 Successful Response */ UploadedPhoto;
 export type UploadPhotoApiArg = {
@@ -646,6 +824,123 @@ export type TripUpdate = {
 };
 export type Health = {
   status: "ok";
+};
+export type SystemEvent =
+  | "dates_changed"
+  | "time_changed"
+  | "meeting_point_changed"
+  | "price_changed"
+  | "trip_cancelled"
+  | "trip_completed";
+export type ChatMessage = {
+  id: string;
+  chatId: string;
+  sequence: number;
+  senderId: string | null;
+  sender: UserSummary | null;
+  text: string | null;
+  photoUrl: string | null;
+  width: number | null;
+  height: number | null;
+  systemEvent: SystemEvent | null;
+  createdAt: string;
+};
+export type PageChatMessage = {
+  items: ChatMessage[];
+  nextCursor: string | null;
+};
+export type ChatKind = "trip" | "club" | "region" | "direct";
+export type ChatSummary = {
+  id: string;
+  kind: ChatKind;
+  /** The trip, club or region */
+  refId: string | null;
+  title: string;
+  /** The other user of a direct chat */
+  peer: UserSummary | null;
+  isMuted: boolean;
+  /** Counted up to 100 */
+  unreadCount: number;
+  lastMessage: ChatMessage | null;
+};
+export type PageChatSummary = {
+  items: ChatSummary[];
+  nextCursor: string | null;
+};
+export type UnreadMessageCount = {
+  count: number;
+};
+export type ChatDetail = {
+  id: string;
+  kind: ChatKind;
+  /** The trip, club or region */
+  refId: string | null;
+  title: string;
+  /** The other user of a direct chat */
+  peer: UserSummary | null;
+  isMuted: boolean;
+  /** Counted up to 100 */
+  unreadCount: number;
+  memberCount: number;
+  /** The guide, or the club's admins */
+  moderatorIds: string[];
+  canModerate: boolean;
+  /** The viewer has blocked `peer` */
+  isPeerBlocked: boolean;
+};
+export type DirectChatCreate = {
+  userId: string;
+};
+export type ReadPosition = {
+  sequence: number;
+};
+export type NotificationKind =
+  | "new_sign_in"
+  | "new_follower"
+  | "trip_published"
+  | "trip_joined"
+  | "trip_left"
+  | "trip_changed"
+  | "trip_cancelled"
+  | "trip_seat_granted"
+  | "trip_removed"
+  | "trip_reminder"
+  | "trip_completion_reminder"
+  | "trip_completed"
+  | "review_received"
+  | "club_trip"
+  | "club_request"
+  | "club_approved"
+  | "club_rejected"
+  | "club_removed"
+  | "club_role_changed"
+  | "club_news"
+  | "story_comment"
+  | "comment_reply"
+  | "track_approved"
+  | "track_rejected"
+  | "place_approved"
+  | "place_rejected"
+  | "content_removed"
+  | "report_resolved"
+  | "account_suspended"
+  | "account_restored";
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  subjectId: string;
+  subjectTitle: string;
+  actor: UserSummary | null;
+  detail: string;
+  isRead: boolean;
+  createdAt: string;
+};
+export type PageNotificationItem = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+};
+export type UnreadNotificationCount = {
+  count: number;
 };
 export type UploadedPhoto = {
   url: string;
@@ -881,6 +1176,19 @@ export const {
   useJoinTripMutation,
   useLeaveTripMutation,
   useGetHealthQuery,
+  useListMessagesQuery,
+  useDeleteMessageMutation,
+  useListChatsQuery,
+  useCountUnreadMessagesQuery,
+  useOpenDirectChatMutation,
+  useGetChatQuery,
+  useMarkChatReadMutation,
+  useMuteChatMutation,
+  useUnmuteChatMutation,
+  useListNotificationsQuery,
+  useCountUnreadNotificationsQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useGetGarageQuery,

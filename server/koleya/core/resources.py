@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 
 from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS, RateLimiter
 from koleya.core.settings import Settings
+from koleya.core.socket_hub import SocketHub
 
 logger = logging.getLogger(__name__)
 
@@ -43,6 +44,7 @@ class Resources:
         self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.rate_limiter = RateLimiter(settings)
         self.celery = create_celery(settings)
+        self.socket_hub = SocketHub(settings)
 
     def open_read_session(self) -> "Session":
         return Session(self, self.read_engine)
@@ -61,6 +63,7 @@ class Resources:
 
     async def close(self) -> None:
         await self.engine.dispose()
+        await self.socket_hub.close()
         self.celery.close()
 
 

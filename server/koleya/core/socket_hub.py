@@ -1,0 +1,89 @@
+import asyncio
+import logging
+from collections.abc import Mapping
+from typing import Any
+from urllib.parse import urlsplit
+
+from redis import RedisError
+from redis.asyncio import Redis
+from socketio import AsyncRedisManager, AsyncServer
+
+from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS
+from koleya.core.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+MAXIMUM_EVENT_BYTES = 64 * 1024
+RESUBSCRIBE_DELAY_SECONDS = 1.0
+
+
+def is_origin_allowed(public_url: str, origin: str | None, environ: Mapping[str, str]) -> bool:
+    """Accept the web version's origin and the API's own host, which React Native sends."""
+    try:
+        origin_host = urlsplit(origin or "").hostname
+        request_host = urlsplit(f"//{environ.get('HTTP_HOST', '')}").hostname
+    except ValueError:
+        return False
+    return origin == public_url or (origin_host is not None and origin_host == request_host)
+
+
+class SocketHub:
+    """The Socket.IO server of one process, connected to the other processes through Redis.
+
+    Local sockets are served first, so they keep working while Redis is unavailable.
+    """
+
+    def __init__(self, settings: Settings) -> None:
+        self._manager = AsyncRedisManager(
+            settings.redis_url, channel=f"{settings.redis_key_prefix}socketio"
+        )
+        self.server = AsyncServer(
+            async_mode="asgi",
+            client_manager=self._manager,
+            # Long polling would need sticky routing between processes.
+            transports=["websocket"],
+            max_http_buffer_size=MAXIMUM_EVENT_BYTES,
+            cors_allowed_origins=lambda origin, environ: is_origin_allowed(
+                settings.public_url, origin, environ
+            ),
+        )
+        # python-socketio disconnects across processes by sid only, so rooms need a channel.
+        self._disconnect_channel = f"{settings.redis_key_prefix}disconnect"
+        self._redis = Redis.from_url(settings.redis_url, decode_responses=True)
+
+    async def emit_event(self, event: str, payload: dict[str, Any], rooms: list[str]) -> None:
+        # An empty list of rooms would broadcast to every socket.
+        if rooms:
+            async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+                await self.server.emit(event, payload, to=rooms)
+
+    async def disconnect_room(self, room: str) -> None:
+        await self._disconnect_local_sockets(room)
+        async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+            await self._redis.publish(self._disconnect_channel, room)
+
+    async def listen_for_disconnections(self) -> None:
+        """Apply `disconnect_room` calls of other processes until cancelled."""
+        while True:
+            try:
+                async with self._redis.pubsub() as subscription:
+                    await subscription.subscribe(self._disconnect_channel)
+                    async for message in subscription.listen():
+                        # A new subscription may have missed events and revocations, so every
+                        # client reconnects, which authenticates it again and makes it catch up.
+                        is_new_subscription = message["type"] == "subscribe"
+                        await self._disconnect_local_sockets(
+                            None if is_new_subscription else message["data"]
+                        )
+            except RedisError:
+                logger.warning("Cannot subscribe to %s", self._disconnect_channel)
+                await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
+
+    async def close(self) -> None:
+        await self._redis.aclose()
+        if self._manager.redis is not None:
+            await self._manager.redis.aclose()
+
+    async def _disconnect_local_sockets(self, room: str | None) -> None:
+        for sid, _ in list(self._manager.get_participants("/", room)):
+            await self.server.disconnect(sid, ignore_queue=True)
