@@ -1,0 +1,112 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, case, or_, select, true, tuple_
+
+from koleya.core.database import VIEWER_ID, Row, fetch_row, fetch_rows
+from koleya.core.errors import NotFoundError
+from koleya.core.pagination import PageContent, Paginator
+from koleya.core.resources import Session
+from koleya.core.search import match_search_query
+from koleya.places import access
+from koleya.places.models import Place, PlaceReview
+from koleya.places.schemas import PlaceFilter, PlaceListParameters
+from koleya.users.models import User
+from koleya.users.queries import select_user_summary
+
+MAXIMUM_MARKER_COUNT = 20_000
+
+BEST_FIRST = (Place.rating.desc(), Place.id.desc())
+SELECT_MARKERS = select(Place.id, Place.category, Place.name, Place.lat, Place.lng)
+SELECT_SUMMARIES = SELECT_MARKERS.add_columns(
+    Place.address,
+    Place.hours,
+    Place.rating,
+    Place.review_count,
+    Place.status,
+    Place.rejection_reason,
+)
+SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
+    Place.description,
+    Place.phone,
+    Place.photo_urls,
+    access.CAN_EDIT.label("can_edit"),
+    access.IS_APPROVED.label("can_review"),
+).where(Place.id == bindparam("place_id"), access.IS_VISIBLE)
+
+SELECT_REVIEWS = (
+    select(
+        PlaceReview.id,
+        case((User.id.is_not(None), select_user_summary())).label("author"),
+        PlaceReview.stars,
+        PlaceReview.text,
+        PlaceReview.created_at,
+    )
+    .outerjoin_from(PlaceReview, User)
+    .where(PlaceReview.place_id == bindparam("place_id"), access.IS_REVIEW_VISIBLE)
+    .order_by(PlaceReview.created_at.desc(), PlaceReview.id.desc())
+)
+SELECT_OWN_REVIEW = SELECT_REVIEWS.where(PlaceReview.author_id == VIEWER_ID)
+
+PLACE_PAGINATOR = Paginator(tuple[float, UUID], lambda row: (row["rating"], row["id"]))
+REVIEW_PAGINATOR = Paginator(tuple[datetime, UUID], lambda row: (row["created_at"], row["id"]))
+
+
+def match_filter(place_filter: PlaceFilter) -> ColumnElement[bool]:
+    return and_(
+        match_search_query(Place.search_text, place_filter.query),
+        Place.category == place_filter.category if place_filter.category else true(),
+    )
+
+
+def match_bounds(bounds: PlaceListParameters) -> ColumnElement[bool]:
+    combine = and_ if bounds.west <= bounds.east else or_
+    return and_(
+        Place.lat.between(bounds.south, bounds.north),
+        combine(Place.lng >= bounds.west, Place.lng <= bounds.east),
+    )
+
+
+async def list_markers(session: Session, place_filter: PlaceFilter) -> list[Row]:
+    statement = SELECT_MARKERS.where(access.IS_APPROVED, match_filter(place_filter))
+    return await fetch_rows(session, statement.order_by(*BEST_FIRST).limit(MAXIMUM_MARKER_COUNT))
+
+
+async def list_places(
+    session: Session, viewer_id: UUID, parameters: PlaceListParameters
+) -> PageContent:
+    scope = Place.proposed_by == VIEWER_ID if parameters.scope == "mine" else access.IS_APPROVED
+    statement = SELECT_SUMMARIES.where(scope, match_filter(parameters), match_bounds(parameters))
+    if parameters.cursor:
+        statement = statement.where(
+            tuple_(Place.rating, Place.id) < PLACE_PAGINATOR.decode_cursor(parameters.cursor)
+        )
+    statement = statement.order_by(*BEST_FIRST).limit(parameters.limit + 1)
+    rows = await fetch_rows(session, statement, viewer_id=viewer_id)
+    return PLACE_PAGINATOR.create_page(rows, parameters.limit)
+
+
+async def get_visible_place_row(session: Session, viewer_id: UUID, place_id: UUID) -> Row:
+    row = await fetch_row(session, SELECT_DETAIL, viewer_id=viewer_id, place_id=place_id)
+    if row is None:
+        raise NotFoundError("Place")
+    return row
+
+
+async def get_place_detail(session: Session, viewer_id: UUID, place_id: UUID) -> Row:
+    row = await get_visible_place_row(session, viewer_id, place_id)
+    own_review = await fetch_row(session, SELECT_OWN_REVIEW, viewer_id=viewer_id, place_id=place_id)
+    return {**row, "own_review": own_review}
+
+
+async def list_reviews(
+    session: Session, viewer_id: UUID, place_id: UUID, cursor: str | None, limit: int
+) -> PageContent:
+    await get_visible_place_row(session, viewer_id, place_id)
+    statement = SELECT_REVIEWS.limit(limit + 1)
+    if cursor:
+        statement = statement.where(
+            tuple_(PlaceReview.created_at, PlaceReview.id) < REVIEW_PAGINATOR.decode_cursor(cursor)
+        )
+    rows = await fetch_rows(session, statement, viewer_id=viewer_id, place_id=place_id)
+    return REVIEW_PAGINATOR.create_page(rows, limit)
