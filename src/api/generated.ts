@@ -8,12 +8,12 @@ export const addTagTypes = [
   "chats",
   "notifications",
   "garage",
+  "tracks",
+  "places",
   "moderation",
   "stories",
   "clubs",
   "market",
-  "places",
-  "tracks",
   "lookup",
   "auth",
   "regions",
@@ -315,6 +315,152 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["garage"],
+      }),
+      listTracks: build.query<ListTracksApiResponse, ListTracksApiArg>({
+        query: (queryArg) => ({
+          url: `/tracks`,
+          params: {
+            vehicleTypes: queryArg.vehicleTypes,
+            regionId: queryArg.regionId,
+            scope: queryArg.scope,
+            query: queryArg.query,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["tracks"],
+      }),
+      uploadTrack: build.mutation<UploadTrackApiResponse, UploadTrackApiArg>({
+        query: (queryArg) => ({
+          url: `/tracks`,
+          method: "POST",
+          body: queryArg.trackUpload,
+        }),
+        invalidatesTags: ["tracks"],
+      }),
+      getTrack: build.query<GetTrackApiResponse, GetTrackApiArg>({
+        query: (queryArg) => ({
+          url: `/tracks/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["tracks"],
+      }),
+      updateTrack: build.mutation<UpdateTrackApiResponse, UpdateTrackApiArg>({
+        query: (queryArg) => ({
+          url: `/tracks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.trackUpdate,
+        }),
+        invalidatesTags: ["tracks"],
+      }),
+      deleteTrack: build.mutation<DeleteTrackApiResponse, DeleteTrackApiArg>({
+        query: (queryArg) => ({
+          url: `/tracks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["tracks"],
+      }),
+      downloadTrack: build.query<DownloadTrackApiResponse, DownloadTrackApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tracks/${encodeURIComponent(String(queryArg.id))}/file`,
+          }),
+          providesTags: ["tracks"],
+        },
+      ),
+      listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
+        query: (queryArg) => ({
+          url: `/places`,
+          params: {
+            query: queryArg.query,
+            category: queryArg.category,
+            scope: queryArg.scope,
+            south: queryArg.south,
+            north: queryArg.north,
+            west: queryArg.west,
+            east: queryArg.east,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["places"],
+      }),
+      proposePlace: build.mutation<ProposePlaceApiResponse, ProposePlaceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/places`,
+            method: "POST",
+            body: queryArg.placeCreate,
+          }),
+          invalidatesTags: ["places"],
+        },
+      ),
+      listPlaceMarkers: build.query<
+        ListPlaceMarkersApiResponse,
+        ListPlaceMarkersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/places/markers`,
+          params: {
+            query: queryArg.query,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ["places"],
+      }),
+      getPlace: build.query<GetPlaceApiResponse, GetPlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["places"],
+      }),
+      updatePlace: build.mutation<UpdatePlaceApiResponse, UpdatePlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.placeUpdate,
+        }),
+        invalidatesTags: ["places"],
+      }),
+      deletePlace: build.mutation<DeletePlaceApiResponse, DeletePlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["places"],
+      }),
+      listPlaceReviews: build.query<
+        ListPlaceReviewsApiResponse,
+        ListPlaceReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["places", "users"],
+      }),
+      savePlaceReview: build.mutation<
+        SavePlaceReviewApiResponse,
+        SavePlaceReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}/review`,
+          method: "PUT",
+          body: queryArg.placeReviewWrite,
+        }),
+        invalidatesTags: ["places"],
+      }),
+      deletePlaceReview: build.mutation<
+        DeletePlaceReviewApiResponse,
+        DeletePlaceReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/places/${encodeURIComponent(String(queryArg.id))}/review`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["places"],
       }),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
@@ -643,6 +789,97 @@ export type SaveChecklistItemApiArg = {
 };
 export type DeleteChecklistItemApiResponse = unknown;
 export type DeleteChecklistItemApiArg = {
+  id: string;
+};
+export type ListTracksApiResponse =
+  /** status 200 Successful Response */ PageTrackSummary;
+export type ListTracksApiArg = {
+  vehicleTypes?: VehicleType[];
+  regionId?: string | null;
+  scope?: "library" | "mine";
+  query?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type UploadTrackApiResponse =
+  /** status 201 Successful Response */ TrackDetail;
+export type UploadTrackApiArg = {
+  trackUpload: TrackUpload;
+};
+export type GetTrackApiResponse =
+  /** status 200 Successful Response */ TrackDetail;
+export type GetTrackApiArg = {
+  id: string;
+};
+export type UpdateTrackApiResponse =
+  /** status 200 Successful Response */ TrackDetail;
+export type UpdateTrackApiArg = {
+  id: string;
+  trackUpdate: TrackUpdate;
+};
+export type DeleteTrackApiResponse = unknown;
+export type DeleteTrackApiArg = {
+  id: string;
+};
+export type DownloadTrackApiResponse = unknown;
+export type DownloadTrackApiArg = {
+  id: string;
+};
+export type ListPlacesApiResponse =
+  /** status 200 Successful Response */ PagePlaceSummary;
+export type ListPlacesApiArg = {
+  query?: string;
+  category?: PlaceCategory | null;
+  scope?: "directory" | "mine";
+  south?: number;
+  north?: number;
+  /** Greater than `east` across the antimeridian */
+  west?: number;
+  east?: number;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ProposePlaceApiResponse =
+  /** status 201 Successful Response */ PlaceDetail;
+export type ProposePlaceApiArg = {
+  placeCreate: PlaceCreate;
+};
+export type ListPlaceMarkersApiResponse =
+  /** status 200 Successful Response */ PlaceMarker[];
+export type ListPlaceMarkersApiArg = {
+  query?: string;
+  category?: PlaceCategory | null;
+};
+export type GetPlaceApiResponse =
+  /** status 200 Successful Response */ PlaceDetail;
+export type GetPlaceApiArg = {
+  id: string;
+};
+export type UpdatePlaceApiResponse =
+  /** status 200 Successful Response */ PlaceDetail;
+export type UpdatePlaceApiArg = {
+  id: string;
+  placeUpdate: PlaceUpdate;
+};
+export type DeletePlaceApiResponse = unknown;
+export type DeletePlaceApiArg = {
+  id: string;
+};
+export type ListPlaceReviewsApiResponse =
+  /** status 200 Successful Response */ PagePlaceReviewDetail;
+export type ListPlaceReviewsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SavePlaceReviewApiResponse =
+  /** status 200 Successful Response */ PlaceDetail;
+export type SavePlaceReviewApiArg = {
+  id: string;
+  placeReviewWrite: PlaceReviewWrite;
+};
+export type DeletePlaceReviewApiResponse = unknown;
+export type DeletePlaceReviewApiArg = {
   id: string;
 };
 export type CreateReportApiResponse =
@@ -1049,6 +1286,161 @@ export type ChecklistItemUpdate = {
   label?: string;
   checked?: boolean;
 };
+export type ApprovalStatus = "pending" | "approved" | "rejected";
+export type TrackSummary = {
+  id: string;
+  title: string;
+  regionId: string;
+  vehicleTypes: VehicleType[];
+  lengthKm: number;
+  climbMeters: number | null;
+  /** SVG path data in a square of 100 units */
+  outline: string;
+  status: ApprovalStatus;
+  rejectionReason: string;
+  createdAt: string;
+};
+export type PageTrackSummary = {
+  items: TrackSummary[];
+  nextCursor: string | null;
+};
+export type TrackPoint = {
+  lat: number;
+  lng: number;
+};
+export type TrackWaypoint = {
+  lat: number;
+  lng: number;
+  name: string;
+  description: string;
+};
+export type TrackDetail = {
+  id: string;
+  title: string;
+  regionId: string;
+  vehicleTypes: VehicleType[];
+  lengthKm: number;
+  climbMeters: number | null;
+  /** SVG path data in a square of 100 units */
+  outline: string;
+  status: ApprovalStatus;
+  rejectionReason: string;
+  createdAt: string;
+  authorId: string | null;
+  author: UserSummary | null;
+  description: string;
+  /** The path of the GPX file; it needs the access token */
+  fileUrl: string;
+  pointCount: number;
+  waypointCount: number;
+  /** The number of riders who downloaded the file */
+  downloadCount: number;
+  /** Segments, with at most 1,000 points */
+  preview: TrackPoint[][];
+  /** Metres, at equal distances */
+  elevationProfile: number[];
+  /** The first 100 */
+  waypoints: TrackWaypoint[];
+  canEdit: boolean;
+};
+export type TrackUpload = {
+  id?: string;
+  title: string;
+  description?: string;
+  regionId: string;
+  vehicleTypes: VehicleType[];
+  file: Blob;
+};
+export type TrackUpdate = {
+  title?: string;
+  description?: string;
+  regionId?: string;
+  vehicleTypes?: VehicleType[];
+};
+export type PlaceCategory = "parts" | "workshop" | "rental" | "lodge";
+export type PlaceSummary = {
+  id: string;
+  category: PlaceCategory;
+  name: string;
+  lat: number;
+  lng: number;
+  address: string;
+  hours: string;
+  /** 0 with no review */
+  rating: number;
+  reviewCount: number;
+  status: ApprovalStatus;
+  rejectionReason: string;
+};
+export type PagePlaceSummary = {
+  items: PlaceSummary[];
+  nextCursor: string | null;
+};
+export type PlaceReviewDetail = {
+  id: string;
+  author: UserSummary | null;
+  stars: number;
+  text: string;
+  createdAt: string;
+};
+export type PlaceDetail = {
+  id: string;
+  category: PlaceCategory;
+  name: string;
+  lat: number;
+  lng: number;
+  address: string;
+  hours: string;
+  /** 0 with no review */
+  rating: number;
+  reviewCount: number;
+  status: ApprovalStatus;
+  rejectionReason: string;
+  description: string;
+  phone: string;
+  photoUrls: string[];
+  ownReview: PlaceReviewDetail | null;
+  canEdit: boolean;
+  canReview: boolean;
+};
+export type PlaceCreate = {
+  id?: string;
+  category: PlaceCategory;
+  name: string;
+  description?: string;
+  address: string;
+  lat: number;
+  lng: number;
+  phone: string;
+  hours?: string;
+  photoUrls?: string[];
+};
+export type PlaceMarker = {
+  id: string;
+  category: PlaceCategory;
+  name: string;
+  lat: number;
+  lng: number;
+};
+export type PlaceUpdate = {
+  category?: PlaceCategory;
+  name?: string;
+  description?: string;
+  address?: string;
+  lat?: number;
+  lng?: number;
+  phone?: string;
+  hours?: string;
+  photoUrls?: string[];
+};
+export type PagePlaceReviewDetail = {
+  items: PlaceReviewDetail[];
+  nextCursor: string | null;
+};
+export type PlaceReviewWrite = {
+  stars: number;
+  text?: string;
+};
 export type ReportReceipt = {
   id: string;
 };
@@ -1202,6 +1594,21 @@ export const {
   useResetChecklistMutation,
   useSaveChecklistItemMutation,
   useDeleteChecklistItemMutation,
+  useListTracksQuery,
+  useUploadTrackMutation,
+  useGetTrackQuery,
+  useUpdateTrackMutation,
+  useDeleteTrackMutation,
+  useDownloadTrackQuery,
+  useListPlacesQuery,
+  useProposePlaceMutation,
+  useListPlaceMarkersQuery,
+  useGetPlaceQuery,
+  useUpdatePlaceMutation,
+  useDeletePlaceMutation,
+  useListPlaceReviewsQuery,
+  useSavePlaceReviewMutation,
+  useDeletePlaceReviewMutation,
   useCreateReportMutation,
   useGetMeQuery,
   useUpdateMeMutation,

@@ -28,20 +28,139 @@ class DemoPlace:
 
 
 PLACES = [
-    DemoPlace("north-track", WORKSHOP, "North Track Service", "Sortavala, Promyshlennaya 14", 61.7121, 30.6703, "09:00–20:00", (5, 5, 5, 4), 2),
-    DemoPlace("pine-shore", LODGE, "Pine Shore Lodge", "Lake Yanisyarvi, east shore", 61.9712, 31.0841, "24 hours", (5, 4, 5), 2),
-    DemoPlace("skerry", RENTAL, "Skerry Rentals", "Sortavala, Pristanskaya 3", 61.6988, 30.6951, "08:00–18:00", (4, 5), 1),
-    DemoPlace("mud-bolts", PARTS, "Mud & Bolts", "Petrozavodsk, Zavodskaya 6", 61.8072, 34.3115, "10:00–19:00", (5, 4, 4)),
-    DemoPlace("onega-moto", WORKSHOP, "Onega Moto", "Petrozavodsk, Lesnoy prospekt 49", 61.7704, 34.3052, "Mon–Sat 09:00–18:00", (4, 4)),
-    DemoPlace("gimoly", LODGE, "Gimoly Guest House", "Gimoly, Ozyornaya 2", 63.0561, 32.3154, "24 hours", (4,)),
-    DemoPlace("isthmus", RENTAL, "Isthmus Quad Club", "Priozersk, Leningradskoye shosse 60", 61.0212, 30.1334, "10:00–21:00", (4, 3)),
-    DemoPlace("winch", PARTS, "Winch House", "Vsevolozhsk, Doroga Zhizni 11", 60.0341, 30.6452, "10:00–20:00", (5, 4)),
-    DemoPlace("vyborg", WORKSHOP, "Vyborg 4x4 Garage", "Vyborg, Primorskoye shosse 22", 60.6902, 28.7801, "09:00–19:00"),
-    DemoPlace("khibiny", RENTAL, "Khibiny Sleds", "Kirovsk, Olimpiyskaya 8", 67.6091, 33.6902, "08:00–17:00", (5, 4)),
-    DemoPlace("tundra", LODGE, "Tundra Base", "Rybachy peninsula, Bolshoye Ozerko", 69.7452, 32.1403, "June to September", (4,)),
-    DemoPlace("polar", PARTS, "Polar Parts", "Murmansk, Kolsky prospekt 120", 68.9183, 33.0981, "10:00–19:00"),
+    DemoPlace(
+        "north-track",
+        WORKSHOP,
+        "North Track Service",
+        "Sortavala, Promyshlennaya 14",
+        61.7121,
+        30.6703,
+        "09:00–20:00",
+        (5, 5, 5, 4),
+        2,
+    ),
+    DemoPlace(
+        "pine-shore",
+        LODGE,
+        "Pine Shore Lodge",
+        "Lake Yanisyarvi, east shore",
+        61.9712,
+        31.0841,
+        "24 hours",
+        (5, 4, 5),
+        2,
+    ),
+    DemoPlace(
+        "skerry",
+        RENTAL,
+        "Skerry Rentals",
+        "Sortavala, Pristanskaya 3",
+        61.6988,
+        30.6951,
+        "08:00–18:00",
+        (4, 5),
+        1,
+    ),
+    DemoPlace(
+        "mud-bolts",
+        PARTS,
+        "Mud & Bolts",
+        "Petrozavodsk, Zavodskaya 6",
+        61.8072,
+        34.3115,
+        "10:00–19:00",
+        (5, 4, 4),
+    ),
+    DemoPlace(
+        "onega-moto",
+        WORKSHOP,
+        "Onega Moto",
+        "Petrozavodsk, Lesnoy prospekt 49",
+        61.7704,
+        34.3052,
+        "Mon–Sat 09:00–18:00",
+        (4, 4),
+    ),
+    DemoPlace(
+        "gimoly",
+        LODGE,
+        "Gimoly Guest House",
+        "Gimoly, Ozyornaya 2",
+        63.0561,
+        32.3154,
+        "24 hours",
+        (4,),
+    ),
+    DemoPlace(
+        "isthmus",
+        RENTAL,
+        "Isthmus Quad Club",
+        "Priozersk, Leningradskoye shosse 60",
+        61.0212,
+        30.1334,
+        "10:00–21:00",
+        (4, 3),
+    ),
+    DemoPlace(
+        "winch",
+        PARTS,
+        "Winch House",
+        "Vsevolozhsk, Doroga Zhizni 11",
+        60.0341,
+        30.6452,
+        "10:00–20:00",
+        (5, 4),
+    ),
+    DemoPlace(
+        "vyborg",
+        WORKSHOP,
+        "Vyborg 4x4 Garage",
+        "Vyborg, Primorskoye shosse 22",
+        60.6902,
+        28.7801,
+        "09:00–19:00",
+    ),
+    DemoPlace(
+        "khibiny",
+        RENTAL,
+        "Khibiny Sleds",
+        "Kirovsk, Olimpiyskaya 8",
+        67.6091,
+        33.6902,
+        "08:00–17:00",
+        (5, 4),
+    ),
+    DemoPlace(
+        "tundra",
+        LODGE,
+        "Tundra Base",
+        "Rybachy peninsula, Bolshoye Ozerko",
+        69.7452,
+        32.1403,
+        "June to September",
+        (4,),
+    ),
+    DemoPlace(
+        "polar",
+        PARTS,
+        "Polar Parts",
+        "Murmansk, Kolsky prospekt 120",
+        68.9183,
+        33.0981,
+        "10:00–19:00",
+    ),
 ]
-PENDING_PLACE = DemoPlace("tyre-yard", WORKSHOP, "Petrov's Tyre Yard", "Lakhdenpokhya, Zakhodskogo 5", 61.5211, 30.1923, "09:00–18:00", (), 1)
+PENDING_PLACE = DemoPlace(
+    "tyre-yard",
+    WORKSHOP,
+    "Petrov's Tyre Yard",
+    "Lakhdenpokhya, Zakhodskogo 5",
+    61.5211,
+    30.1923,
+    "09:00–18:00",
+    (),
+    1,
+)
 
 DESCRIPTIONS = {
     PARTS: "Belts, filters, oils and recovery gear in stock. Anything else arrives in two days.",
@@ -85,7 +204,9 @@ async def seed_places(context: DemoContext) -> None:
         place = await propose_place(session, author.id, request)
         if demo is not PENDING_PLACE:
             await approve_place(session, place)
-        for reviewer, stars, text in zip(REVIEWERS, demo.stars, REVIEW_TEXTS[demo.category], strict=False):
+        for reviewer, stars, text in zip(
+            REVIEWERS, demo.stars, REVIEW_TEXTS[demo.category], strict=False
+        ):
             review = PlaceReviewWrite(stars=stars, text=text)
             await save_review(session, context.users[reviewer].id, place.id, review)
     for index, reviewer in enumerate(REVIEWERS):

@@ -153,7 +153,9 @@ def draw_gpx(track: DemoTrack) -> bytes:
     progress = np.linspace(0, 1, POINT_COUNT)
 
     def create_noise(falloff: float) -> np.ndarray:
-        waves = [random.uniform(-1, 1) * np.sin(np.pi * n * progress) / n**falloff for n in range(2, 40)]
+        waves = [
+            random.uniform(-1, 1) * np.sin(np.pi * n * progress) / n**falloff for n in range(2, 40)
+        ]
         return np.asarray(np.sum(waves, axis=0))
 
     start = np.array(track.start)

@@ -175,14 +175,14 @@ class GpxCollector:
         self._line = Line()
 
 
-def convert_syntax_error(error: etree.XMLSyntaxError, has_root: bool, is_at_end: bool) -> GpxError:
+def convert_syntax_error(error: etree.XMLSyntaxError, has_root: bool, is_cut_off: bool) -> GpxError:
     if error.code == etree.ErrorTypes.ERR_UNSUPPORTED_ENCODING:
         return GpxError(GpxErrorCode.ENCODING, f"The encoding is not supported: {error.msg}")
     if not has_root:
         return GpxError(GpxErrorCode.NOT_GPX, f"The file is not GPX: {error.msg}")
-    if error.code == etree.ErrorTypes.ERR_INVALID_ENCODING and not is_at_end:
+    if error.code == etree.ErrorTypes.ERR_INVALID_ENCODING and not is_cut_off:
         return GpxError(GpxErrorCode.ENCODING, f"The text is not in its encoding: {error.msg}")
-    if is_at_end:
+    if is_cut_off:
         return GpxError(GpxErrorCode.TRUNCATED, f"The file ends before </gpx>: {error.msg}")
     return GpxError(GpxErrorCode.MALFORMED, f"The XML is not well-formed: {error.msg}")
 
@@ -191,14 +191,17 @@ def read_gpx(file: IO[bytes] | BufferedIOBase) -> Gpx:
     """Raise `GpxError` unless `file` is GPX with a segment or route of two or more points."""
     collector = GpxCollector()
     parser = etree.XMLParser(target=collector, resolve_entities=False, no_network=True)
-    is_at_end = False
+    is_cut_off = False
+    tail = b""
     try:
         while chunk := file.read(CHUNK_BYTES):
             parser.feed(chunk)
-        is_at_end = True
+            tail = tail[-CHUNK_BYTES:] + chunk
+        # `close` reports a missing end, but also a bare "&" that no semicolon follows.
+        is_cut_off = not tail.rstrip().endswith(b"gpx>")
         parser.close()
     except etree.XMLSyntaxError as error:
-        raise convert_syntax_error(error, collector.has_root, is_at_end) from error
+        raise convert_syntax_error(error, collector.has_root, is_cut_off) from error
 
     if has_line(collector.tracks):
         return Gpx(collector.tracks, collector.routes, collector.waypoints)

@@ -55,7 +55,8 @@ async def upload_track(
     session: WriteSession,
     form: Annotated[TrackUpload, Form(media_type="multipart/form-data")],
 ) -> Row:
-    await session.resources.rate_limiter.enforce_limit("uploads", "200/hour", str(viewer.id))
+    upload_limit = session.resources.settings.upload_limit
+    await session.resources.rate_limiter.enforce_limit("uploads", upload_limit, str(viewer.id))
     track = await service.create_track(session, viewer.id, form, form.file.file)
     return await queries.get_track_detail(session, viewer.id, track.id)
 

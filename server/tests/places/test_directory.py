@@ -1,12 +1,10 @@
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import func, select
 
-from koleya.media.models import MediaReference
 from koleya.places import service
 from koleya.places.models import Place
-from tests.builders.media import upload_photo
+from tests.builders.media import list_referenced_urls, upload_photo
 from tests.builders.places import build_place, create_approved_place, create_place, review_place
 
 
@@ -18,11 +16,6 @@ async def decide_place(resources, place, decide, *arguments):
 async def list_marker_ids(rider, **parameters):
     response = await rider.get("/places/markers", params=parameters)
     return [marker["id"] for marker in response.json()]
-
-
-async def count_media_references(resources):
-    async with resources.open_read_session() as session:
-        return await session.scalar(select(func.count()).select_from(MediaReference))
 
 
 @pytest.mark.parametrize("phone", ["+7 812 000-00-01", "8 (812) 000-00-01"])
@@ -113,7 +106,7 @@ async def test_update_place_releases_removed_photo(resources, rider):
     urls = [await upload_photo(rider) for _ in range(2)]
     place = await create_place(rider, photoUrls=urls)
     await rider.patch(f"/places/{place['id']}", json={"photoUrls": urls[:1]})
-    assert await count_media_references(resources) == 1
+    assert await list_referenced_urls(resources) == urls[:1]
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
@@ -125,7 +118,7 @@ async def test_change_place_returns_403_for_other_rider(resources, guide, rider,
 async def test_delete_place_releases_its_photos(resources, rider):
     place = await create_place(rider, photoUrls=[await upload_photo(rider)])
     await rider.delete(f"/places/{place['id']}")
-    assert await count_media_references(resources) == 0
+    assert await list_referenced_urls(resources) == []
 
 
 async def test_delete_proposed_places_keeps_places_of_others(resources, guide, rider):

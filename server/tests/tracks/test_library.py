@@ -36,7 +36,11 @@ async def test_list_own_tracks_shows_rejection_reason(resources, rider):
 async def test_list_tracks_applies_filter(resources, rider, parameters):
     await create_approved_track(resources, rider)
     expected = await create_approved_track(
-        resources, rider, title="Озёрный круг", regionId=KAMCHATKA_ID, vehicleTypes=["suv", "enduro"]
+        resources,
+        rider,
+        title="Озёрный круг",
+        regionId=KAMCHATKA_ID,
+        vehicleTypes=["suv", "enduro"],
     )
     assert await rider.list_ids("/tracks", **parameters) == [expected["id"]]
 
@@ -63,7 +67,9 @@ async def test_get_track_detail_returns_pending_track_to_calling_domain(resource
 
 
 @pytest.mark.parametrize(("title", "status"), [("New", "pending"), ("Ladoga loop", "approved")])
-async def test_update_track_returns_to_moderation_only_when_changed(resources, rider, title, status):
+async def test_update_track_returns_to_moderation_only_when_changed(
+    resources, rider, title, status
+):
     track = await create_approved_track(resources, rider)
     response = await rider.patch(f"/tracks/{track['id']}", json={"title": title})
     assert response.json()["status"] == status
