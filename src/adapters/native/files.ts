@@ -1,5 +1,6 @@
 import FileSystem from 'react-native-fs';
 import Share from 'react-native-share';
+import { v4 as createUuid } from 'uuid';
 
 import type { Files } from '../files';
 
@@ -9,10 +10,17 @@ const exportDirectory = `${FileSystem.CachesDirectoryPath}/exports`;
 
 async function writeFile(directory: string, name: string, content: string): Promise<string> {
   const path = `${directory}/${name}`;
-  await FileSystem.mkdir(directory);
-  // Android does not truncate an existing file that is longer than the new content.
-  await deletePath(path);
-  await FileSystem.writeFile(path, content);
+  // A write that fails, as on a full disk, must leave the previous content intact.
+  const temporaryPath = `${directory}/${createUuid()}.tmp`;
+  await FileSystem.mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
+  try {
+    await FileSystem.writeFile(temporaryPath, content);
+    // iOS refuses to move onto an existing file.
+    await deletePath(path);
+    await FileSystem.moveFile(temporaryPath, path);
+  } finally {
+    await deletePath(temporaryPath);
+  }
   return path;
 }
 
