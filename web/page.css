@@ -48,3 +48,25 @@ input,
 textarea {
   outline: none;
 }
+
+/* Reaches a contrast of 3:1 on the backgrounds of both themes. */
+:focus-visible:not(input, textarea, [tabindex='-1']) {
+  outline: 2px solid #15915f;
+  outline-offset: 2px;
+}
+
+/* Focused only by script, as the container of a sheet is. */
+[tabindex='-1'] {
+  outline: none;
+}
+
+/* Shown until the app has loaded. */
+html {
+  background: #eef2f0;
+}
+
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #121614;
+  }
+}
