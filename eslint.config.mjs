@@ -5,6 +5,29 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const testFiles = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const globalsMissingOnPhone = [
+  'Buffer',
+  'crypto',
+  'document',
+  'history',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'sessionStorage',
+  'structuredClone',
+  'TextDecoder',
+  'window',
+];
+const intlMembersMissingInHermes = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 export default defineConfig(
   { ignores: ['android', 'ios', 'server', 'build', 'test-results', 'src/api/generated.ts'] },
@@ -36,6 +59,26 @@ export default defineConfig(
           })),
           patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }],
         },
+      ],
+    },
+  },
+  {
+    // Jest and the browser have all of these, so no test would notice them.
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        ...globalsMissingOnPhone.map(name => ({ name, message: 'A phone does not have it.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...intlMembersMissingInHermes.map(property => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes does not have it.',
+        })),
       ],
     },
   },

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
@@ -48,6 +50,7 @@ const workletsPlugin = {
 
 export default defineConfig(({ mode }) => ({
   plugins: [react(), workletsPlugin],
+  publicDir: path.join(import.meta.dirname, 'web/public'),
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] } },
@@ -59,7 +62,7 @@ export default defineConfig(({ mode }) => ({
     proxy: {
       '/api': {
         target: `http://127.0.0.1:${process.env.API_PORT ?? 8000}`,
-        rewrite: path => path.replace(/^\/api/, ''),
+        rewrite: url => url.replace(/^\/api/, ''),
         ws: true,
       },
     },

@@ -10,6 +10,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { type Adapters, AdaptersContext } from './adapters/adapters';
 import { ConfirmProvider } from './components/ConfirmDialog';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/Toast';
 import { type AppConfig, ConfigContext } from './config';
 import { setLanguage } from './i18n/i18n';
@@ -56,17 +57,19 @@ function InterfaceProviders({ children }: { children: ReactNode }): ReactElement
   return (
     <ThemeContext value={themeName}>
       <StatusBar barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'} />
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <ToastProvider>
-              <ConfirmProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-              </ConfirmProvider>
-            </ToastProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ErrorBoundary>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ToastProvider>
+                <ConfirmProvider>
+                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                </ConfirmProvider>
+              </ToastProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ErrorBoundary>
     </ThemeContext>
   );
 }

@@ -1,11 +1,6 @@
-import './page.css';
-
-import { createRoot } from 'react-dom/client';
-
 import { App } from '../src/App';
 import { browserAdapters } from './adapters/browserAdapters';
 import { browserConfig } from './config';
+import { mountApp } from './mountApp';
 
-createRoot(document.getElementById('root')!).render(
-  <App adapters={browserAdapters} config={browserConfig} />,
-);
+mountApp(<App adapters={browserAdapters} config={browserConfig} />);

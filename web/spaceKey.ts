@@ -5,7 +5,11 @@ const SPACE_OPERATED_SELECTOR = ['checkbox', 'radio', 'switch', 'tab', 'menuitem
 
 export function pressControlOnSpace(event: KeyboardEvent): void {
   const control = event.target;
-  if (event.key === ' ' && control instanceof HTMLElement && control.matches(SPACE_OPERATED_SELECTOR)) {
+  if (
+    event.key === ' ' &&
+    control instanceof HTMLElement &&
+    control.matches(SPACE_OPERATED_SELECTOR)
+  ) {
     // Space would also scroll the page.
     event.preventDefault();
     if (!event.repeat) {

@@ -3,6 +3,7 @@ import { type ComponentType, createContext } from 'react';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { ExternalLinks } from './externalLinks';
 import type { Files } from './files';
+import type { FocusScopeProps } from './focusScope';
 import type { MapProps } from './map';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -13,6 +14,8 @@ export interface Adapters {
   deviceName: string;
   externalLinks: ExternalLinks;
   files: Files;
+  /** Only a browser needs it. */
+  FocusScope?: ComponentType<FocusScopeProps>;
   MapView: ComponentType<MapProps>;
   sharing: Sharing;
   tokenStorage: TokenStorage;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { AppBar } from './AppBar';
+import { ContentColumn } from './ContentColumn';
 import { Screen } from './Screen';
 
 interface ModalScreenProps {
@@ -25,10 +26,12 @@ export function ModalScreen({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Screen>
-        <AppBar title={title} subtitle={subtitle} onBack={onClose} />
-        {children}
-      </Screen>
+      <ContentColumn>
+        <Screen>
+          <AppBar title={title} subtitle={subtitle} onBack={onClose} />
+          {children}
+        </Screen>
+      </ContentColumn>
     </Modal>
   );
 }

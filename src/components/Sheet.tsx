@@ -10,9 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAdapters } from '../adapters/adapters';
 import { useHardwareBack } from '../lib/useHardwareBack';
 import { createStyles } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
+import { useColumnMargin } from './ContentColumn';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -35,6 +37,10 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+function PlainScope({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
 export interface SheetProps {
   title: string;
   isOpen: boolean;
@@ -48,6 +54,8 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const columnMargin = useColumnMargin();
+  const { FocusScope = PlainScope } = useAdapters();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -75,6 +83,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel=""
+      style={{ marginHorizontal: columnMargin }}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height * MAXIMUM_HEIGHT_FRACTION}
@@ -85,25 +94,27 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal={isOpen}
-          aria-hidden={!isOpen}
-          style={[
-            styles.content,
-            !isOpen && styles.closing,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
-        >
-          <Row>
-            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
-          </Row>
-          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-        </View>
+        <FocusScope isActive={isOpen} onEscape={onClose}>
+          <View
+            role="dialog"
+            aria-label={title}
+            aria-modal={isOpen}
+            aria-hidden={!isOpen}
+            style={[
+              styles.content,
+              !isOpen && styles.closing,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            <Row>
+              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('common.close')} variant="plain" onPress={onClose} />
+            </Row>
+            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+          </View>
+        </FocusScope>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -1,11 +1,14 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useContext, useMemo } from 'react';
 
+import { HasRestartedContext } from '../components/ErrorBoundary';
 import { useConfig } from '../config';
 import { useColors, useThemeName } from '../theme/theme';
 import { RootStack } from './RootStack';
 
 const URL_SCHEME = 'koleya://';
+
+const HOME_STATE = { routes: [{ name: 'Tabs' }] };
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
@@ -16,6 +19,7 @@ interface NavigationProps {
 
 export function Navigation({ getInitialUrl }: NavigationProps): ReactElement {
   const { webUrl } = useConfig();
+  const hasRestarted = useContext(HasRestartedContext);
   const colors = useColors();
   const isDark = useThemeName() === 'dark';
   const theme = useMemo<Theme>(
@@ -36,5 +40,13 @@ export function Navigation({ getInitialUrl }: NavigationProps): ReactElement {
     }),
     [webUrl, getInitialUrl],
   );
-  return <StaticNavigation theme={theme} linking={linking} documentTitle={{ enabled: false }} />;
+  return (
+    <StaticNavigation
+      theme={theme}
+      linking={linking}
+      // Takes precedence over the launch link, whose screen may be the one that failed.
+      initialState={hasRestarted ? HOME_STATE : undefined}
+      documentTitle={{ enabled: false }}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { chatsScreens } from '../screens/chats/routes';
@@ -15,14 +14,14 @@ import { settingsScreens } from '../screens/settings/routes';
 import { storiesScreens } from '../screens/stories/routes';
 import { tracksScreens } from '../screens/tracks/routes';
 import { tripsScreens } from '../screens/trips/routes';
+import { RootLayout } from './RootLayout';
 import { Tabs } from './Tabs';
 
 /** Every screen behind sign-in. Detail screens sit above the tab bar, and routes carry ids. */
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
   screenOptions: { headerShown: false },
-  // Inside the navigator, so that the content of a sheet can navigate.
-  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  layout: props => <RootLayout {...props} />,
   screens: {
     Tabs,
     ...chatsScreens,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ContentColumn } from '../components/ContentColumn';
 import { NameScreen } from '../screens/auth/NameScreen';
 import { RegionPicker } from '../screens/auth/RegionPicker';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -14,14 +15,28 @@ export function SessionGate(): ReactElement {
   const getInitialUrl = usePendingLink(Boolean(user?.name && user.regionIds.length));
 
   if (!user) {
-    return <SignInScreen />;
+    return (
+      <ContentColumn>
+        <SignInScreen />
+      </ContentColumn>
+    );
   }
 
   function renderStep(): ReactElement {
     if (user?.regionIds.length === 0) {
-      return <RegionPicker />;
+      return (
+        <ContentColumn>
+          <RegionPicker />
+        </ContentColumn>
+      );
     }
-    return user?.name ? <Navigation getInitialUrl={getInitialUrl} /> : <NameScreen />;
+    return user?.name ? (
+      <Navigation getInitialUrl={getInitialUrl} />
+    ) : (
+      <ContentColumn>
+        <NameScreen />
+      </ContentColumn>
+    );
   }
 
   return (

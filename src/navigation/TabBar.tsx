@@ -1,9 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import Camera from 'lucide-react-native/icons/camera';
-import Compass from 'lucide-react-native/icons/compass';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Users from 'lucide-react-native/icons/users';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,26 +9,23 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyles } from '../theme/theme';
 import { durations, radius, shadows, sizes, spacing } from '../theme/tokens';
+import { useHasSideNavigation } from './SideNavigation';
+import { TAB_ICONS, type TabName } from './tabIcons';
 
-const TAB_ICONS = {
-  Trips: Compass,
-  Clubs: Users,
-  Stories: Camera,
-  Garage: Wrench,
-  More: LayoutGrid,
-};
 const BAR_PADDING = 6;
 const INACTIVE_TAB_WIDTH = 48;
 
-type TabName = keyof typeof TAB_ICONS;
-
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const hasSideNavigation = useHasSideNavigation();
   const [barWidth, setBarWidth] = useState(0);
   const pillWidth = barWidth - 2 * BAR_PADDING - (state.routes.length - 1) * INACTIVE_TAB_WIDTH;
 
+  if (hasSideNavigation) {
+    return null;
+  }
   return (
     <View style={[styles.container, { bottom: Math.max(insets.bottom, spacing.md) }]}>
       <View

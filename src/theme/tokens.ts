@@ -65,7 +65,14 @@ export const avatarColors = ['#d9e4f7', '#f6dad3', '#f6e3c3', '#d6e9dd', '#ebdcf
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 18, xl: 24, xxl: 32 } as const;
 export const radius = { input: 14, card: 22, media: 30, pill: 999 } as const;
-export const sizes = { icon: 20, hitArea: 44, button: 52, input: 50, tabBar: 56 } as const;
+export const sizes = {
+  icon: 20,
+  hitArea: 44,
+  button: 52,
+  input: 50,
+  tabBar: 56,
+  contentColumn: 600,
+} as const;
 export const durations = { press: 120, slide: 200 } as const;
 
 export const shadows = {

@@ -2,7 +2,8 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { FocusScopeProps } from '../../src/adapters/focusScope';
 
-const TABBABLE_SELECTOR = ':is(a[href], button, input, textarea, [tabindex]):not([tabindex="-1"], :disabled)';
+const TABBABLE_SELECTOR =
+  ':is(a[href], button, input, textarea, [tabindex]):not([tabindex="-1"], :disabled)';
 
 /** Sheets and modals are appended to the document in the order in which they open. */
 function containsTopDialog(scope: HTMLElement): boolean {
@@ -38,7 +39,11 @@ export function FocusScope({ isActive, onEscape, children }: FocusScopeProps): R
     }
 
     const controller = new AbortController();
-    const listenForKey = (type: 'keydown' | 'keyup', key: string, handleKey: (event: KeyboardEvent) => void): void =>
+    const listenForKey = (
+      type: 'keydown' | 'keyup',
+      key: string,
+      handleKey: (event: KeyboardEvent) => void,
+    ): void =>
       document.addEventListener(
         type,
         event => event.key === key && containsTopDialog(scope) && handleKey(event),

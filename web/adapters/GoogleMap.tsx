@@ -74,7 +74,13 @@ function MapWithFallback({ mapId, ...props }: MapProps & { mapId: string }): Rea
       >
         <CameraBounds {...bounds} />
         {lines.map((line, index) => (
-          <Polyline key={index} path={line} clickable={false} strokeColor={colors.accentText} strokeWeight={4} />
+          <Polyline
+            key={index}
+            path={line}
+            clickable={false}
+            strokeColor={colors.accentText}
+            strokeWeight={4}
+          />
         ))}
         {markers.map(({ id, point, label: title, content, onPress }) => (
           <AdvancedMarker

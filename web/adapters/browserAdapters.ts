@@ -1,7 +1,8 @@
 import type { Adapters } from '../../src/adapters/adapters';
-import { SchematicMap } from '../../src/components/map/SchematicMap';
+import { BrowserMap } from './BrowserMap';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
+import { FocusScope } from './FocusScope';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -9,7 +10,8 @@ export const browserAdapters: Adapters = {
   deviceName: 'Web',
   externalLinks,
   files,
-  MapView: SchematicMap,
+  FocusScope,
+  MapView: BrowserMap,
   sharing,
   tokenStorage,
 };

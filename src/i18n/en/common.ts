@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Koleya',
   tabs: { Trips: 'Trips', Clubs: 'Clubs', Stories: 'Stories', Garage: 'Garage', More: 'More' },
   back: 'Back',
   cancel: 'Cancel',
@@ -49,6 +50,11 @@ export const common = {
   failed: {
     title: "Couldn't load this",
     message: 'Something went wrong on our side. Try again in a moment.',
+  },
+  crash: {
+    title: 'Koleya got stuck',
+    message: 'Restart to carry on. Everything you saved is still here.',
+    restart: 'Restart',
   },
   unavailable: {
     title: 'Not available',

@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Колея',
   tabs: { Trips: 'Поездки', Clubs: 'Клубы', Stories: 'Истории', Garage: 'Гараж', More: 'Ещё' },
   back: 'Назад',
   cancel: 'Отмена',
@@ -51,6 +52,11 @@ export const common = {
   failed: {
     title: 'Не удалось загрузить',
     message: 'У нас что-то пошло не так. Повторите чуть позже.',
+  },
+  crash: {
+    title: 'Колея забуксовала',
+    message: 'Перезапустите приложение. Всё, что вы сохранили, на месте.',
+    restart: 'Перезапустить',
   },
   unavailable: {
     title: 'Недоступно',
