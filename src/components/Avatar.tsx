@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { UserSummary } from '../api/generated';
 import { pickByKey } from '../lib/arrays';
 import { avatarColors, radius } from '../theme/tokens';
+import { Photo } from './photos/Photo';
 import { Text } from './Text';
 
 function getInitials(name: string): string {
@@ -32,6 +33,7 @@ export function Avatar({ user, size = 44 }: AvatarProps): ReactElement {
       >
         {getInitials(user?.name ?? '?')}
       </Text>
+      {user?.avatarUrl && <Photo url={user.avatarUrl} fallback={null} />}
     </View>
   );
 }

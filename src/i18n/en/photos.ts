@@ -1,1 +1,31 @@
-export const photos = {};
+export const photos = {
+  photo: 'Photo',
+  label: 'Photos',
+  add: 'Add photo',
+  remove: 'Remove photo {{number}}',
+  open: 'Open photo {{number}} of {{total}}',
+  moveToFront: 'Make photo {{number}} the first',
+  orderHint: 'Tap a photo to make it the first.',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  uploading: 'Uploading photo',
+  uploadFailed: "A photo didn't upload. Retry or remove it.",
+  retryUpload: 'Retry upload',
+  crop: {
+    title: 'Crop photo',
+    hint: 'Drag and zoom to frame it',
+    frame: 'Crop frame',
+    original: 'Original',
+    confirm: 'Use photo',
+  },
+  errors: {
+    photo_access_denied: "Allow Koleya to use your photos in the phone's settings.",
+    photo_unreadable: "Couldn't open this photo. Choose another one.",
+    photo_unsupported: "This file isn't a photo. Choose another one.",
+    photo_damaged: 'This photo is damaged. Choose another one.',
+    photo_too_large: 'This photo is over 64 megapixels. Choose a smaller one.',
+    photo_not_found: 'A photo has expired. Remove it and add it again.',
+  },
+};
