@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import type { Adapters } from '../src/adapters/adapters';
+import { createFakePhotos } from './fakePhotos';
 
 export function createFakeTokenStorage(initialTokens = null) {
   let tokens = initialTokens;
@@ -48,6 +49,7 @@ export function createFakeAdapters(): Adapters {
     },
     files: createFakeFiles(),
     MapView: FakeMap,
+    photos: createFakePhotos(),
     sharing: { copyText: jest.fn(async () => {}), shareLink: jest.fn(async () => 'shared') },
     tokenStorage: createFakeTokenStorage(),
   };

@@ -5,6 +5,7 @@ import type { ExternalLinks } from './externalLinks';
 import type { Files } from './files';
 import type { FocusScopeProps } from './focusScope';
 import type { MapProps } from './map';
+import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
@@ -17,6 +18,7 @@ export interface Adapters {
   /** Only a browser needs it. */
   FocusScope?: ComponentType<FocusScopeProps>;
   MapView: ComponentType<MapProps>;
+  photos: Photos;
   sharing: Sharing;
   tokenStorage: TokenStorage;
 }

@@ -3,6 +3,7 @@ import { BrowserMap } from './BrowserMap';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
 import { FocusScope } from './FocusScope';
+import { photos } from './photos/photos';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -12,6 +13,7 @@ export const browserAdapters: Adapters = {
   files,
   FocusScope,
   MapView: BrowserMap,
+  photos,
   sharing,
   tokenStorage,
 };

@@ -2,7 +2,7 @@ import { clear, createStore, del, get, set } from 'idb-keyval';
 
 import type { Files } from '../../src/adapters/files';
 
-const fileStore = createStore('koleya', 'files');
+export const fileStore = createStore('koleya', 'files');
 
 export const files: Files = {
   writeText: (key, content) => set(key, content, fileStore),

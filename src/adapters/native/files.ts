@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Files } from '../files';
 
-const storageDirectory = `${FileSystem.DocumentDirectoryPath}/files`;
+export const storageDirectory = `${FileSystem.DocumentDirectoryPath}/files`;
 // Android's file provider exposes only the cache directory to other apps.
 const exportDirectory = `${FileSystem.CachesDirectoryPath}/exports`;
 
@@ -24,7 +24,7 @@ async function writeFile(directory: string, name: string, content: string): Prom
   return path;
 }
 
-async function deletePath(path: string): Promise<void> {
+export async function deletePath(path: string): Promise<void> {
   if (await FileSystem.exists(path)) {
     await FileSystem.unlink(path);
   }

@@ -4,6 +4,7 @@ import type { Adapters } from '../adapters';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
 import { NativeMap } from './NativeMap';
+import { photos } from './photos';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -12,6 +13,7 @@ export const nativeAdapters: Adapters = {
   externalLinks,
   files,
   MapView: NativeMap,
+  photos,
   sharing,
   tokenStorage,
 };
