@@ -6,13 +6,13 @@ export const addTagTypes = [
   "messages",
   "unread",
   "chats",
+  "clubs",
   "notifications",
   "garage",
   "tracks",
   "places",
   "moderation",
   "stories",
-  "clubs",
   "market",
   "lookup",
   "auth",
@@ -154,6 +154,205 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["chats"],
+      }),
+      listClubs: build.query<ListClubsApiResponse, ListClubsApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs`,
+          params: {
+            query: queryArg.query,
+            scope: queryArg.scope,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["clubs"],
+      }),
+      createClub: build.mutation<CreateClubApiResponse, CreateClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs`,
+          method: "POST",
+          body: queryArg.clubCreate,
+        }),
+        invalidatesTags: ["clubs", "chats"],
+      }),
+      getClub: build.query<GetClubApiResponse, GetClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["clubs"],
+      }),
+      updateClub: build.mutation<UpdateClubApiResponse, UpdateClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.clubUpdate,
+        }),
+        invalidatesTags: ["clubs", "chats"],
+      }),
+      deleteClub: build.mutation<DeleteClubApiResponse, DeleteClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["clubs", "chats", "trips"],
+      }),
+      joinClub: build.mutation<JoinClubApiResponse, JoinClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["clubs", "chats", "trips"],
+      }),
+      leaveClub: build.mutation<LeaveClubApiResponse, LeaveClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/membership`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["clubs", "chats", "trips"],
+      }),
+      listClubMembers: build.query<
+        ListClubMembersApiResponse,
+        ListClubMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/members`,
+          params: {
+            query: queryArg.query,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["clubs"],
+      }),
+      removeClubMember: build.mutation<
+        RemoveClubMemberApiResponse,
+        RemoveClubMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["clubs", "trips"],
+      }),
+      changeClubRole: build.mutation<
+        ChangeClubRoleApiResponse,
+        ChangeClubRoleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}/role`,
+          method: "PUT",
+          body: queryArg.roleUpdate,
+        }),
+        invalidatesTags: ["clubs"],
+      }),
+      listClubRequests: build.query<
+        ListClubRequestsApiResponse,
+        ListClubRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["clubs"],
+      }),
+      approveClubRequest: build.mutation<
+        ApproveClubRequestApiResponse,
+        ApproveClubRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/requests/${encodeURIComponent(String(queryArg.userId))}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["clubs"],
+      }),
+      rejectClubRequest: build.mutation<
+        RejectClubRequestApiResponse,
+        RejectClubRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/requests/${encodeURIComponent(String(queryArg.userId))}/reject`,
+          method: "POST",
+        }),
+        invalidatesTags: ["clubs"],
+      }),
+      listClubBans: build.query<ListClubBansApiResponse, ListClubBansApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/bans`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["clubs"],
+      }),
+      banClubUser: build.mutation<BanClubUserApiResponse, BanClubUserApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/bans/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["clubs", "trips"],
+      }),
+      unbanClubUser: build.mutation<
+        UnbanClubUserApiResponse,
+        UnbanClubUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/bans/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["clubs"],
+      }),
+      listClubNews: build.query<ListClubNewsApiResponse, ListClubNewsApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/news`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["clubs"],
+      }),
+      createClubNews: build.mutation<
+        CreateClubNewsApiResponse,
+        CreateClubNewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/news`,
+          method: "POST",
+          body: queryArg.clubNewsCreate,
+        }),
+        invalidatesTags: ["clubs"],
+      }),
+      getClubNews: build.query<GetClubNewsApiResponse, GetClubNewsApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/news/${encodeURIComponent(String(queryArg.newsId))}`,
+        }),
+        providesTags: ["clubs"],
+      }),
+      updateClubNews: build.mutation<
+        UpdateClubNewsApiResponse,
+        UpdateClubNewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/news/${encodeURIComponent(String(queryArg.newsId))}`,
+          method: "PUT",
+          body: queryArg.clubNewsContent,
+        }),
+        invalidatesTags: ["clubs"],
+      }),
+      deleteClubNews: build.mutation<
+        DeleteClubNewsApiResponse,
+        DeleteClubNewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/news/${encodeURIComponent(String(queryArg.newsId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["clubs"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -722,6 +921,128 @@ export type UnmuteChatApiResponse = unknown;
 export type UnmuteChatApiArg = {
   id: string;
 };
+export type ListClubsApiResponse =
+  /** status 200 Successful Response */ PageClubSummary;
+export type ListClubsApiArg = {
+  query?: string;
+  scope?: "administered" | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateClubApiResponse =
+  /** status 201 Successful Response */ ClubDetail;
+export type CreateClubApiArg = {
+  clubCreate: ClubCreate;
+};
+export type GetClubApiResponse =
+  /** status 200 Successful Response */ ClubDetail;
+export type GetClubApiArg = {
+  id: string;
+};
+export type UpdateClubApiResponse =
+  /** status 200 Successful Response */ ClubDetail;
+export type UpdateClubApiArg = {
+  id: string;
+  clubUpdate: ClubUpdate;
+};
+export type DeleteClubApiResponse = unknown;
+export type DeleteClubApiArg = {
+  id: string;
+};
+export type JoinClubApiResponse =
+  /** status 200 Successful Response */ ClubDetail;
+export type JoinClubApiArg = {
+  id: string;
+  body: MembershipRequest | null;
+};
+export type LeaveClubApiResponse = unknown;
+export type LeaveClubApiArg = {
+  id: string;
+};
+export type ListClubMembersApiResponse =
+  /** status 200 Successful Response */ PageClubMember;
+export type ListClubMembersApiArg = {
+  id: string;
+  query?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type RemoveClubMemberApiResponse = unknown;
+export type RemoveClubMemberApiArg = {
+  id: string;
+  userId: string;
+};
+export type ChangeClubRoleApiResponse = unknown;
+export type ChangeClubRoleApiArg = {
+  id: string;
+  userId: string;
+  roleUpdate: RoleUpdate;
+};
+export type ListClubRequestsApiResponse =
+  /** status 200 Successful Response */ PageClubApplicant;
+export type ListClubRequestsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveClubRequestApiResponse = unknown;
+export type ApproveClubRequestApiArg = {
+  id: string;
+  userId: string;
+};
+export type RejectClubRequestApiResponse = unknown;
+export type RejectClubRequestApiArg = {
+  id: string;
+  userId: string;
+};
+export type ListClubBansApiResponse =
+  /** status 200 Successful Response */ PageClubApplicant;
+export type ListClubBansApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type BanClubUserApiResponse = unknown;
+export type BanClubUserApiArg = {
+  id: string;
+  userId: string;
+};
+export type UnbanClubUserApiResponse = unknown;
+export type UnbanClubUserApiArg = {
+  id: string;
+  userId: string;
+};
+export type ListClubNewsApiResponse =
+  /** status 200 Successful Response */ PageClubNewsItem;
+export type ListClubNewsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateClubNewsApiResponse =
+  /** status 201 Successful Response */ ClubNewsItem;
+export type CreateClubNewsApiArg = {
+  id: string;
+  clubNewsCreate: ClubNewsCreate;
+};
+export type GetClubNewsApiResponse =
+  /** status 200 Successful Response */ ClubNewsItem;
+export type GetClubNewsApiArg = {
+  id: string;
+  newsId: string;
+};
+export type UpdateClubNewsApiResponse =
+  /** status 200 Successful Response */ ClubNewsItem;
+export type UpdateClubNewsApiArg = {
+  id: string;
+  newsId: string;
+  clubNewsContent: ClubNewsContent;
+};
+export type DeleteClubNewsApiResponse = unknown;
+export type DeleteClubNewsApiArg = {
+  id: string;
+  newsId: string;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationItem;
 export type ListNotificationsApiArg = {
@@ -1130,6 +1451,117 @@ export type DirectChatCreate = {
 };
 export type ReadPosition = {
   sequence: number;
+};
+export type MembershipStatus = "pending" | "member" | "rejected" | "banned";
+export type ClubRole = "owner" | "admin" | "member";
+export type ClubSummary = {
+  id: string;
+  name: string;
+  regionId: string;
+  photoUrl: string | null;
+  isClosed: boolean;
+  memberCount: number;
+  membershipStatus: MembershipStatus | null;
+  /** Null unless the viewer is a member */
+  role: ClubRole | null;
+  canJoin: boolean;
+  unreadCount: number;
+};
+export type PageClubSummary = {
+  items: ClubSummary[];
+  nextCursor: string | null;
+};
+export type ClubDetail = {
+  id: string;
+  name: string;
+  regionId: string;
+  photoUrl: string | null;
+  isClosed: boolean;
+  memberCount: number;
+  membershipStatus: MembershipStatus | null;
+  /** Null unless the viewer is a member */
+  role: ClubRole | null;
+  canJoin: boolean;
+  unreadCount: number;
+  description: string;
+  adminIds: string[];
+  /** The note of the viewer's request */
+  note: string | null;
+  /** Set after a rejection */
+  reapplyAt: string | null;
+  /** 0 unless the viewer is an admin */
+  requestCount: number;
+  canViewContent: boolean;
+  canManage: boolean;
+};
+export type ClubCreate = {
+  id?: string;
+  name: string;
+  description?: string;
+  regionId: string;
+  photoUrl?: string | null;
+  isClosed?: boolean;
+};
+export type ClubUpdate = {
+  name?: string;
+  description?: string;
+  regionId?: string;
+  photoUrl?: string | null;
+  isClosed?: boolean;
+};
+export type MembershipRequest = {
+  note?: string;
+};
+export type ClubMember = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  role: ClubRole;
+  joinedAt: string;
+  canRemove: boolean;
+  canChangeRole: boolean;
+};
+export type PageClubMember = {
+  items: ClubMember[];
+  nextCursor: string | null;
+};
+export type RoleUpdate = {
+  role: ClubRole;
+};
+export type ClubApplicant = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  note: string;
+  statusChangedAt: string;
+};
+export type PageClubApplicant = {
+  items: ClubApplicant[];
+  nextCursor: string | null;
+};
+export type ClubNewsItem = {
+  id: string;
+  clubId: string;
+  author: UserSummary;
+  text: string;
+  photoUrls: string[];
+  createdAt: string;
+  editedAt: string | null;
+  canEdit: boolean;
+  canDelete: boolean;
+};
+export type PageClubNewsItem = {
+  items: ClubNewsItem[];
+  nextCursor: string | null;
+};
+export type ClubNewsCreate = {
+  text?: string;
+  photoUrls?: string[];
+  id?: string;
+};
+export type ClubNewsContent = {
+  text?: string;
+  photoUrls?: string[];
 };
 export type NotificationKind =
   | "new_sign_in"
@@ -1577,6 +2009,27 @@ export const {
   useMarkChatReadMutation,
   useMuteChatMutation,
   useUnmuteChatMutation,
+  useListClubsQuery,
+  useCreateClubMutation,
+  useGetClubQuery,
+  useUpdateClubMutation,
+  useDeleteClubMutation,
+  useJoinClubMutation,
+  useLeaveClubMutation,
+  useListClubMembersQuery,
+  useRemoveClubMemberMutation,
+  useChangeClubRoleMutation,
+  useListClubRequestsQuery,
+  useApproveClubRequestMutation,
+  useRejectClubRequestMutation,
+  useListClubBansQuery,
+  useBanClubUserMutation,
+  useUnbanClubUserMutation,
+  useListClubNewsQuery,
+  useCreateClubNewsMutation,
+  useGetClubNewsQuery,
+  useUpdateClubNewsMutation,
+  useDeleteClubNewsMutation,
   useListNotificationsQuery,
   useCountUnreadNotificationsQuery,
   useMarkAllNotificationsReadMutation,

@@ -3,9 +3,10 @@
 They read `viewer_id`.
 """
 
+from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, or_
 from sqlalchemy.orm import aliased
 
 from koleya.clubs.models import Club, ClubNews, ClubRole, Membership, MembershipStatus
@@ -43,3 +44,21 @@ IS_CONTENT_VISIBLE = or_(~Club.is_closed, is_club_member(Club.id))
 IS_NEWS_VISIBLE = and_(
     IS_CONTENT_VISIBLE, or_(is_not_blocked_by_viewer(ClubNews.author_id), is_club_admin(Club.id))
 )
+
+REAPPLY_INTERVAL = timedelta(days=7)
+
+# The conditions below need the viewer's `Membership` outer-joined on this clause.
+VIEWER_MEMBERSHIP = and_(Membership.club_id == Club.id, Membership.user_id == VIEWER_ID)
+IS_REJECTED = Membership.status == inline_enum(MembershipStatus.REJECTED)
+REAPPLY_AT = Membership.status_changed_at + REAPPLY_INTERVAL
+# Joining an open club, or asking to join a closed one.
+CAN_JOIN = or_(
+    Membership.status.is_(None), and_(IS_REJECTED, or_(~Club.is_closed, func.now() >= REAPPLY_AT))
+)
+
+ROLE_RANKS = {ClubRole.OWNER: 0, ClubRole.ADMIN: 1, ClubRole.MEMBER: 2}
+
+
+def can_remove_member(actor_role: ClubRole | None, member_role: ClubRole) -> bool:
+    """Removing or banning needs a higher role than the member's."""
+    return actor_role is not None and ROLE_RANKS[actor_role] < ROLE_RANKS[member_role]

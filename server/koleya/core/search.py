@@ -4,6 +4,7 @@ Case folding uses an ICU collation, so the result does not depend on the databas
 """
 
 from typing import Annotated, Any
+from unicodedata import normalize
 
 from fastapi import Query
 from sqlalchemy import ColumnElement, Computed, Index, Text, and_, true
@@ -33,7 +34,8 @@ def create_search_index(table_name: str, column_name: str = "search_text") -> In
 
 def create_search_patterns(query: str) -> list[str]:
     """Return one LIKE pattern per word of `query`, with `%` and `_` escaped."""
-    normalized = query.lower().replace("ё", "е")
+    # Pasted text can hold й and ё as a base letter and a combining mark.
+    normalized = normalize("NFC", query).lower().replace("ё", "е")
     escaped = normalized.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
     return [f"%{word}%" for word in escaped.split()]
 
