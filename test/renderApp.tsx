@@ -4,6 +4,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { Linking } from 'react-native';
 
 import { App } from '../src/App';
+import { EMPTY_GARAGE } from '../src/store/garage/snapshot';
 import { buildMe, buildPage, KAMCHATKA, KARELIA } from './builders/users';
 import { createFakeAdapters } from './fakeAdapters';
 import { FakeServer } from './FakeServer';
@@ -28,6 +29,7 @@ export async function renderApp({
 } = {}) {
   const server = new FakeServer({
     'GET /me': user,
+    'GET /garage': EMPTY_GARAGE,
     'GET /regions': buildPage([KAMCHATKA, KARELIA]),
     'GET /trips': buildPage([]),
     ...routes,

@@ -2,12 +2,19 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
 import type { api } from '../api/generated';
 import { createCacheReducer } from './cachePersistence';
+import { garageOutboxSlice, type GarageOutboxState } from './garage/outbox';
+import { garageSnapshotSlice, type GarageSnapshotState } from './garage/snapshot';
+import { garageSyncSlice, type GarageSyncState } from './garage/syncStatus';
+import { persistOutbox } from './outboxPersistence';
 import { persistSlice } from './persistence';
 import { sessionSlice, type SessionState } from './session';
 import { settingsSlice, type SettingsState } from './settings';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
+  garageOutbox: GarageOutboxState;
+  garageSnapshot: GarageSnapshotState;
+  garageSync: GarageSyncState;
   session: SessionState;
   settings: SettingsState;
 }
@@ -16,6 +23,9 @@ export interface RootState {
 export function createRootReducer(): Reducer<RootState> {
   return combineReducers({
     api: createCacheReducer(),
+    garageOutbox: persistOutbox('garageOutbox', garageOutboxSlice.reducer),
+    garageSnapshot: persistSlice('garageSnapshot', garageSnapshotSlice.reducer),
+    garageSync: garageSyncSlice.reducer,
     session: persistSlice('session', sessionSlice.reducer),
     settings: persistSlice('settings', settingsSlice.reducer),
   });
