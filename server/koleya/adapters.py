@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from koleya.auth.gateway import CallInGateway
 from koleya.media.storage import MediaStorage
+from koleya.weather.source import WeatherSource
 
 
 @dataclass(frozen=True)
@@ -10,3 +11,5 @@ class Adapters:
 
     call_in_gateway: CallInGateway
     media_storage: MediaStorage
+    # None when no forecast server is configured.
+    weather_source: WeatherSource | None

@@ -11,10 +11,13 @@ from koleya.core.settings import Settings
 from koleya.core.tasks import Task, get_task_name
 from koleya.media.tasks import delete_unreferenced_media
 from koleya.notifications.tasks import deliver_notification
+from koleya.trips.tasks import remind_guides, remind_riders
 
 
 def list_tasks(adapters: Adapters) -> list[Task]:
     return [
+        Task(remind_riders, interval=timedelta(hours=1)),
+        Task(remind_guides, interval=timedelta(hours=1)),
         Task(delete_expired_sign_in_records, interval=timedelta(hours=1)),
         Task(deliver_notification),
         Task(

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import DirectoryPath, Field, SecretStr, field_validator
+from pydantic import DirectoryPath, Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import NoDecode
 
 from koleya.adapters import Adapters
@@ -10,6 +10,7 @@ from koleya.auth.gateway import WebhookCallInGateway
 from koleya.core.phones import Phone
 from koleya.core.settings import MINIMUM_SECRET_LENGTH, Settings
 from koleya.media.storage import MediaStorage
+from koleya.weather.open_meteo import OpenMeteoSource
 
 MINIMUM_DISTINCT_SECRET_CHARACTERS = 10
 
@@ -18,6 +19,7 @@ class ProductionSettings(Settings):
     call_in_secret: SecretStr = Field(min_length=MINIMUM_SECRET_LENGTH)
     call_in_numbers: Annotated[list[Phone], NoDecode] = Field(min_length=1)
     media_directory: DirectoryPath
+    weather_url: HttpUrl | None = None
 
     @field_validator("call_in_numbers", mode="before")
     @classmethod
@@ -36,4 +38,5 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
     return Adapters(
         call_in_gateway=WebhookCallInGateway(settings.call_in_numbers, settings.call_in_secret),
         media_storage=MediaStorage(settings.media_directory),
+        weather_source=OpenMeteoSource(str(settings.weather_url)) if settings.weather_url else None,
     )

@@ -2,11 +2,11 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "trips",
   "users",
+  "chats",
+  "clubs",
   "health",
   "messages",
   "unread",
-  "chats",
-  "clubs",
   "notifications",
   "garage",
   "tracks",
@@ -28,10 +28,11 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/trips`,
           params: {
-            vehicleTypes: queryArg.vehicleTypes,
-            difficulties: queryArg.difficulties,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            vehicleTypes: queryArg.vehicleTypes,
+            difficulties: queryArg.difficulties,
+            isFollowingOnly: queryArg.isFollowingOnly,
           },
         }),
         providesTags: ["trips"],
@@ -42,11 +43,82 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.tripCreate,
         }),
-        invalidatesTags: ["trips", "users"],
+        invalidatesTags: ["trips", "users", "chats"],
       }),
+      listCalendarTrips: build.query<
+        ListCalendarTripsApiResponse,
+        ListCalendarTripsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/calendar`,
+          params: {
+            date: queryArg.date,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            vehicleTypes: queryArg.vehicleTypes,
+            difficulties: queryArg.difficulties,
+            isFollowingOnly: queryArg.isFollowingOnly,
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ["trips"],
+      }),
+      getCalendarDays: build.query<
+        GetCalendarDaysApiResponse,
+        GetCalendarDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/calendar/days`,
+          params: {
+            vehicleTypes: queryArg.vehicleTypes,
+            difficulties: queryArg.difficulties,
+            isFollowingOnly: queryArg.isFollowingOnly,
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ["trips"],
+      }),
+      listMyTrips: build.query<ListMyTripsApiResponse, ListMyTripsApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/mine`,
+          params: {
+            scope: queryArg.scope,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["trips"],
+      }),
+      listUserTrips: build.query<ListUserTripsApiResponse, ListUserTripsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}/trips`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["trips"],
+        },
+      ),
+      listClubTrips: build.query<ListClubTripsApiResponse, ListClubTripsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clubs/${encodeURIComponent(String(queryArg.id))}/trips`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["trips", "clubs"],
+        },
+      ),
       getTrip: build.query<GetTripApiResponse, GetTripApiArg>({
         query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            inviteToken: queryArg.inviteToken,
+          },
         }),
         providesTags: ["trips"],
       }),
@@ -56,21 +128,209 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.tripUpdate,
         }),
+        invalidatesTags: ["trips", "users", "chats"],
+      }),
+      deleteTripDraft: build.mutation<
+        DeleteTripDraftApiResponse,
+        DeleteTripDraftApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
         invalidatesTags: ["trips"],
+      }),
+      completeTrip: build.mutation<CompleteTripApiResponse, CompleteTripApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/trips/${encodeURIComponent(String(queryArg.id))}/complete`,
+            method: "POST",
+          }),
+          invalidatesTags: ["trips"],
+        },
+      ),
+      cancelTrip: build.mutation<CancelTripApiResponse, CancelTripApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+          body: queryArg.tripCancellation,
+        }),
+        invalidatesTags: ["trips"],
+      }),
+      resetTripInvite: build.mutation<
+        ResetTripInviteApiResponse,
+        ResetTripInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/invite-token`,
+          method: "POST",
+        }),
+        invalidatesTags: ["trips"],
+      }),
+      getTripForecast: build.query<
+        GetTripForecastApiResponse,
+        GetTripForecastApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/forecast`,
+        }),
+        providesTags: ["trips"],
+      }),
+      getTripEvent: build.query<GetTripEventApiResponse, GetTripEventApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/event.ics`,
+        }),
+        providesTags: ["trips"],
       }),
       joinTrip: build.mutation<JoinTripApiResponse, JoinTripApiArg>({
         query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation`,
           method: "PUT",
+          body: queryArg.joinRequest,
+          params: {
+            inviteToken: queryArg.inviteToken,
+          },
         }),
-        invalidatesTags: ["trips"],
+        invalidatesTags: ["trips", "chats"],
       }),
       leaveTrip: build.mutation<LeaveTripApiResponse, LeaveTripApiArg>({
         query: (queryArg) => ({
           url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation`,
           method: "DELETE",
         }),
+        invalidatesTags: ["trips", "chats"],
+      }),
+      setTripVehicle: build.mutation<
+        SetTripVehicleApiResponse,
+        SetTripVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/participation/vehicle`,
+          method: "PUT",
+          body: queryArg.vehicleChoice,
+        }),
+        invalidatesTags: ["trips", "chats"],
+      }),
+      joinTripWaitlist: build.mutation<
+        JoinTripWaitlistApiResponse,
+        JoinTripWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/waitlist`,
+          method: "PUT",
+          body: queryArg.joinRequest,
+          params: {
+            inviteToken: queryArg.inviteToken,
+          },
+        }),
+        invalidatesTags: ["trips", "chats"],
+      }),
+      leaveTripWaitlist: build.mutation<
+        LeaveTripWaitlistApiResponse,
+        LeaveTripWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/waitlist`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["trips", "chats"],
+      }),
+      getTripRoster: build.query<GetTripRosterApiResponse, GetTripRosterApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/trips/${encodeURIComponent(String(queryArg.id))}/roster`,
+          }),
+          providesTags: ["trips"],
+        },
+      ),
+      removeTripParticipant: build.mutation<
+        RemoveTripParticipantApiResponse,
+        RemoveTripParticipantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/roster/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
         invalidatesTags: ["trips"],
+      }),
+      markParticipantPaid: build.mutation<
+        MarkParticipantPaidApiResponse,
+        MarkParticipantPaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/roster/${encodeURIComponent(String(queryArg.userId))}/payment`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["trips"],
+      }),
+      markParticipantUnpaid: build.mutation<
+        MarkParticipantUnpaidApiResponse,
+        MarkParticipantUnpaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/roster/${encodeURIComponent(String(queryArg.userId))}/payment`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["trips"],
+      }),
+      createTripReview: build.mutation<
+        CreateTripReviewApiResponse,
+        CreateTripReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          method: "POST",
+          body: queryArg.tripReviewCreate,
+        }),
+        invalidatesTags: ["trips"],
+      }),
+      listTripReviews: build.query<
+        ListTripReviewsApiResponse,
+        ListTripReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["trips"],
+      }),
+      listGuideReviews: build.query<
+        ListGuideReviewsApiResponse,
+        ListGuideReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["trips"],
+      }),
+      getGuideProfile: build.query<
+        GetGuideProfileApiResponse,
+        GetGuideProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/guide-profile`,
+        }),
+        providesTags: ["trips"],
+      }),
+      listRegionGuides: build.query<
+        ListRegionGuidesApiResponse,
+        ListRegionGuidesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/regions/${encodeURIComponent(String(queryArg.id))}/guides`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["trips"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -844,20 +1104,64 @@ export { injectedRtkApi as api };
 export type ListTripsApiResponse =
   /** status 200 Successful Response */ PageTripSummary;
 export type ListTripsApiArg = {
-  vehicleTypes?: VehicleType[];
-  difficulties?: number[];
   cursor?: string | null;
   limit?: number;
+  vehicleTypes?: VehicleType[];
+  difficulties?: number[];
+  isFollowingOnly?: boolean;
 };
 export type CreateTripApiResponse =
   /** status 201 Successful Response */ TripDetail;
 export type CreateTripApiArg = {
   tripCreate: TripCreate;
 };
+export type ListCalendarTripsApiResponse =
+  /** status 200 Successful Response */ PageTripSummary;
+export type ListCalendarTripsApiArg = {
+  date?: string | null;
+  cursor?: string | null;
+  limit?: number;
+  vehicleTypes?: VehicleType[];
+  difficulties?: number[];
+  isFollowingOnly?: boolean;
+  /** YYYY-MM */
+  month: string;
+};
+export type GetCalendarDaysApiResponse =
+  /** status 200 Successful Response */ CalendarDays;
+export type GetCalendarDaysApiArg = {
+  vehicleTypes?: VehicleType[];
+  difficulties?: number[];
+  isFollowingOnly?: boolean;
+  /** YYYY-MM */
+  month: string;
+};
+export type ListMyTripsApiResponse =
+  /** status 200 Successful Response */ PageMyTrip;
+export type ListMyTripsApiArg = {
+  scope?: MyTripsScope;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListUserTripsApiResponse =
+  /** status 200 Successful Response */ PageTripSummary;
+export type ListUserTripsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListClubTripsApiResponse =
+  /** status 200 Successful Response */ PageTripSummary;
+export type ListClubTripsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetTripApiResponse =
   /** status 200 Successful Response */ TripDetail;
 export type GetTripApiArg = {
   id: string;
+  inviteToken?: string | null;
 };
 export type UpdateTripApiResponse =
   /** status 200 Successful Response */ TripDetail;
@@ -865,14 +1169,114 @@ export type UpdateTripApiArg = {
   id: string;
   tripUpdate: TripUpdate;
 };
+export type DeleteTripDraftApiResponse = unknown;
+export type DeleteTripDraftApiArg = {
+  id: string;
+};
+export type CompleteTripApiResponse =
+  /** status 200 Successful Response */ TripDetail;
+export type CompleteTripApiArg = {
+  id: string;
+};
+export type CancelTripApiResponse =
+  /** status 200 Successful Response */ TripDetail;
+export type CancelTripApiArg = {
+  id: string;
+  tripCancellation: TripCancellation;
+};
+export type ResetTripInviteApiResponse =
+  /** status 200 Successful Response */ TripDetail;
+export type ResetTripInviteApiArg = {
+  id: string;
+};
+export type GetTripForecastApiResponse =
+  /** status 200 Successful Response */ Forecast;
+export type GetTripForecastApiArg = {
+  id: string;
+};
+export type GetTripEventApiResponse = unknown;
+export type GetTripEventApiArg = {
+  id: string;
+};
 export type JoinTripApiResponse =
   /** status 200 Successful Response */ TripDetail;
 export type JoinTripApiArg = {
   id: string;
+  inviteToken?: string | null;
+  joinRequest: JoinRequest;
 };
 export type LeaveTripApiResponse = unknown;
 export type LeaveTripApiArg = {
   id: string;
+};
+export type SetTripVehicleApiResponse =
+  /** status 200 Successful Response */ TripDetail;
+export type SetTripVehicleApiArg = {
+  id: string;
+  vehicleChoice: VehicleChoice;
+};
+export type JoinTripWaitlistApiResponse =
+  /** status 200 Successful Response */ TripDetail;
+export type JoinTripWaitlistApiArg = {
+  id: string;
+  inviteToken?: string | null;
+  joinRequest: JoinRequest;
+};
+export type LeaveTripWaitlistApiResponse = unknown;
+export type LeaveTripWaitlistApiArg = {
+  id: string;
+};
+export type GetTripRosterApiResponse =
+  /** status 200 Successful Response */ Roster;
+export type GetTripRosterApiArg = {
+  id: string;
+};
+export type RemoveTripParticipantApiResponse = unknown;
+export type RemoveTripParticipantApiArg = {
+  id: string;
+  userId: string;
+};
+export type MarkParticipantPaidApiResponse = unknown;
+export type MarkParticipantPaidApiArg = {
+  id: string;
+  userId: string;
+};
+export type MarkParticipantUnpaidApiResponse = unknown;
+export type MarkParticipantUnpaidApiArg = {
+  id: string;
+  userId: string;
+};
+export type CreateTripReviewApiResponse =
+  /** status 201 Successful Response */ TripReviewItem;
+export type CreateTripReviewApiArg = {
+  id: string;
+  tripReviewCreate: TripReviewCreate;
+};
+export type ListTripReviewsApiResponse =
+  /** status 200 Successful Response */ PageTripReviewItem;
+export type ListTripReviewsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListGuideReviewsApiResponse =
+  /** status 200 Successful Response */ PageTripReviewItem;
+export type ListGuideReviewsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetGuideProfileApiResponse =
+  /** status 200 Successful Response */ GuideProfile;
+export type GetGuideProfileApiArg = {
+  id: string;
+};
+export type ListRegionGuidesApiResponse =
+  /** status 200 Successful Response */ PageRankedGuide;
+export type ListRegionGuidesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
@@ -1285,6 +1689,7 @@ export type UserSummary = {
   name: string;
   avatarUrl: string | null;
 };
+export type GuideBadge = "guide" | "top_guide";
 export type TripSummary = {
   id: string;
   regionId: string;
@@ -1295,9 +1700,12 @@ export type TripSummary = {
   vehicleTypes: VehicleType[];
   difficulty: number;
   price: number;
+  coverUrl: string | null;
   visibility: TripVisibility;
   status: TripStatus;
   guide: UserSummary | null;
+  guideBadge: GuideBadge;
+  guideRating: number | null;
   isJoined: boolean;
 };
 export type PageTripSummary = {
@@ -1311,6 +1719,16 @@ export type ErrorBody = {
     [key: string]: string;
   } | null;
 };
+export type ReviewTarget = "guide" | "trip";
+export type TripClub = {
+  id: string;
+  name: string;
+};
+export type TripVehicle = {
+  id: string;
+  name: string;
+  type: VehicleType;
+};
 export type TripDetail = {
   id: string;
   regionId: string;
@@ -1321,10 +1739,17 @@ export type TripDetail = {
   vehicleTypes: VehicleType[];
   difficulty: number;
   price: number;
+  coverUrl: string | null;
   visibility: TripVisibility;
   status: TripStatus;
   guide: UserSummary | null;
+  guideBadge: GuideBadge;
+  guideRating: number | null;
   isJoined: boolean;
+  isWaitlisted: boolean;
+  hasEnded: boolean;
+  cancellationReason: string;
+  reviewableTargets: ReviewTarget[];
   guideId: string | null;
   description: string;
   destination: string;
@@ -1334,10 +1759,19 @@ export type TripDetail = {
   meetLabel: string;
   seats: number;
   lodging: string;
+  clubId: string | null;
+  club: TripClub | null;
+  inviteToken: string | null;
   participants: UserSummary[];
+  myVehicle: TripVehicle | null;
+  waitlistCount: number;
+  waitlistPosition: number | null;
+  hasStarted: boolean;
+  isGuide: boolean;
   canJoin: boolean;
   canLeave: boolean;
   canEdit: boolean;
+  canOpenChat: boolean;
 };
 export type TripCreate = {
   id?: string;
@@ -1357,9 +1791,45 @@ export type TripCreate = {
   lodging?: string;
   /** Minor units */
   price?: number;
+  coverUrl?: string | null;
   visibility?: TripVisibility;
+  clubId?: string | null;
   status?: "draft" | "published";
 };
+export type CalendarDay = {
+  date: string;
+  tripCount: number;
+};
+export type CalendarDays = {
+  days: CalendarDay[];
+};
+export type MyTrip = {
+  id: string;
+  regionId: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  seatsLeft: number;
+  vehicleTypes: VehicleType[];
+  difficulty: number;
+  price: number;
+  coverUrl: string | null;
+  visibility: TripVisibility;
+  status: TripStatus;
+  guide: UserSummary | null;
+  guideBadge: GuideBadge;
+  guideRating: number | null;
+  isJoined: boolean;
+  isWaitlisted: boolean;
+  hasEnded: boolean;
+  cancellationReason: string;
+  reviewableTargets: ReviewTarget[];
+};
+export type PageMyTrip = {
+  items: MyTrip[];
+  nextCursor: string | null;
+};
+export type MyTripsScope = "upcoming" | "drafts" | "past";
 export type TripUpdate = {
   regionId?: string;
   title?: string;
@@ -1377,8 +1847,109 @@ export type TripUpdate = {
   lodging?: string;
   /** Minor units */
   price?: number;
+  coverUrl?: string | null;
   visibility?: TripVisibility;
+  clubId?: string | null;
   status?: "published";
+};
+export type TripCancellation = {
+  reason?: string;
+};
+export type WeatherSummary =
+  | "clear"
+  | "partly_cloudy"
+  | "cloudy"
+  | "fog"
+  | "drizzle"
+  | "rain"
+  | "freezing_rain"
+  | "snow"
+  | "thunderstorm"
+  | "unknown";
+export type DailyForecast = {
+  date: string;
+  tempMin: number;
+  tempMax: number;
+  summary: WeatherSummary;
+};
+export type Attribution = {
+  name: string;
+  url: string;
+};
+export type Forecast = {
+  days: DailyForecast[];
+  attribution: Attribution | null;
+};
+export type JoinRequest = {
+  inviteToken?: string | null;
+};
+export type VehicleChoice = {
+  vehicleId: string | null;
+};
+export type RosterEntry = {
+  user: UserSummary;
+  vehicle: TripVehicle | null;
+  isPaid: boolean;
+  phone: string | null;
+  emergencyContact: string | null;
+};
+export type Roster = {
+  tripTitle: string;
+  price: number;
+  seats: number;
+  isFrozen: boolean;
+  participants: RosterEntry[];
+  waitlist: UserSummary[];
+};
+export type TripReference = {
+  id: string;
+  title: string;
+};
+export type TripReviewItem = {
+  id: string;
+  author: UserSummary | null;
+  targetType: ReviewTarget;
+  stars: number;
+  text: string;
+  createdAt: string;
+  trip: TripReference | null;
+};
+export type TripReviewCreate = {
+  targetType: ReviewTarget;
+  stars: number;
+  text?: string;
+};
+export type PageTripReviewItem = {
+  items: TripReviewItem[];
+  nextCursor: string | null;
+};
+export type RegionRank = {
+  regionId: string;
+  rank: number;
+  badge: GuideBadge;
+};
+export type GuideProfile = {
+  badge: GuideBadge | null;
+  completedTrips: number;
+  avgRating: number | null;
+  reviewCount: number;
+  peopleTaken: number;
+  riddenTrips: number;
+  ranks: RegionRank[];
+};
+export type RankedGuide = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  rank: number;
+  badge: GuideBadge;
+  completedTrips: number;
+  avgRating: number | null;
+  peopleTaken: number;
+};
+export type PageRankedGuide = {
+  items: RankedGuide[];
+  nextCursor: string | null;
 };
 export type Health = {
   status: "ok";
@@ -1995,10 +2566,33 @@ export type PageRegion = {
 export const {
   useListTripsQuery,
   useCreateTripMutation,
+  useListCalendarTripsQuery,
+  useGetCalendarDaysQuery,
+  useListMyTripsQuery,
+  useListUserTripsQuery,
+  useListClubTripsQuery,
   useGetTripQuery,
   useUpdateTripMutation,
+  useDeleteTripDraftMutation,
+  useCompleteTripMutation,
+  useCancelTripMutation,
+  useResetTripInviteMutation,
+  useGetTripForecastQuery,
+  useGetTripEventQuery,
   useJoinTripMutation,
   useLeaveTripMutation,
+  useSetTripVehicleMutation,
+  useJoinTripWaitlistMutation,
+  useLeaveTripWaitlistMutation,
+  useGetTripRosterQuery,
+  useRemoveTripParticipantMutation,
+  useMarkParticipantPaidMutation,
+  useMarkParticipantUnpaidMutation,
+  useCreateTripReviewMutation,
+  useListTripReviewsQuery,
+  useListGuideReviewsQuery,
+  useGetGuideProfileQuery,
+  useListRegionGuidesQuery,
   useGetHealthQuery,
   useListMessagesQuery,
   useDeleteMessageMutation,

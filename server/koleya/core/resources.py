@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
 from celery import Celery
+from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS, RateLimiter
@@ -42,6 +43,11 @@ class Resources:
         )
         # Reads skip BEGIN and ROLLBACK, which would discard psycopg's prepared statements.
         self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.redis = Redis.from_url(
+            settings.redis_url,
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        )
         self.rate_limiter = RateLimiter(settings)
         self.celery = create_celery(settings)
         self.socket_hub = SocketHub(settings)
@@ -64,6 +70,7 @@ class Resources:
     async def close(self) -> None:
         await self.engine.dispose()
         await self.socket_hub.close()
+        await self.redis.aclose()
         self.celery.close()
 
 

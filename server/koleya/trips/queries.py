@@ -1,79 +1,63 @@
-"""Reads of trips. Each statement is built once, because building costs more than executing."""
+"""Reads of one trip, and the lock that every write to a trip starts with."""
 
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, Integer, Text, Uuid, any_, bindparam, case, func, select, true, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Uuid, and_, bindparam, case, func, select
+from sqlalchemy.orm import aliased
 
-from koleya.core.database import VIEWER_ID, Row, fetch_row, fetch_rows
-from koleya.core.errors import NotFoundError
-from koleya.core.pagination import PageContent, Paginator
+from koleya.clubs.models import Club
+from koleya.core.database import VIEWER_ID, Row, build_json_object, fetch_row, fetch_rows
+from koleya.core.errors import ForbiddenError, NotFoundError
 from koleya.core.resources import Session
-from koleya.core.vehicle_types import VehicleType
+from koleya.garage.models import Vehicle
 from koleya.regions.models import Region
-from koleya.regions.service import REGION_TODAY
 from koleya.trips import access
-from koleya.trips.models import Participation, Trip
+from koleya.trips.models import Participation, Trip, WaitlistEntry
+from koleya.trips.summaries import MY_TRIP_COLUMNS, select_summaries
 from koleya.users.models import User
-from koleya.users.queries import select_user_summary
 
-ALL_DIFFICULTIES = [1, 2, 3, 4, 5]
-ROW_LIMIT = bindparam("row_limit", type_=Integer, literal_execute=True)
+TRIP_ID = bindparam("trip_id", type_=Uuid[UUID]())
 
-SUMMARY_COLUMNS = (
-    Trip.id,
-    Trip.region_id,
-    Trip.title,
-    Trip.start_date,
-    Trip.end_date,
-    (Trip.seats - Trip.participant_count).label("seats_left"),
-    Trip.vehicle_types,
-    Trip.difficulty,
-    Trip.price,
-    Trip.visibility,
-    Trip.status,
-    case((User.id.is_not(None), select_user_summary())).label("guide"),
-    access.IS_PARTICIPANT.label("is_joined"),
+# The vehicle of the enclosing statement's `Participation`.
+PARTICIPANT_VEHICLE = (
+    select(build_json_object(id=Vehicle.id, name=Vehicle.display_name, type=Vehicle.type))
+    .where(Vehicle.id == Participation.vehicle_id, Vehicle.deleted_at.is_(None))
+    .correlate(Participation)
+    .scalar_subquery()
 )
 
-# Reads the first page of each region from ix_trips_feed and merges those pages.
-REGION_PAGE = (
-    select(Trip.id, Trip.start_date)
-    .where(
-        Trip.region_id == Region.id,
-        access.IS_PUBLISHED,
-        Trip.start_date >= REGION_TODAY,
-        tuple_(Trip.start_date, Trip.id)
-        > tuple_(bindparam("after_date", type_=Date), bindparam("after_id", type_=Uuid)),
-        Trip.vehicle_types.overlap(bindparam("vehicle_types", type_=ARRAY(Text))),
-        Trip.difficulty == any_(bindparam("difficulties", type_=ARRAY(Integer))),
-        access.IS_VISIBLE,
+MY_VEHICLE = select(PARTICIPANT_VEHICLE).where(
+    Participation.user_id == VIEWER_ID, Participation.trip_id == Trip.id
+)
+TRIP_CLUB = select(build_json_object(id=Club.id, name=Club.name)).where(Club.id == Trip.club_id)
+WAITLIST_COUNT = select(func.count()).where(WaitlistEntry.trip_id == Trip.id)
+MY_ENTRY = aliased(WaitlistEntry)
+WAITLIST_POSITION = (
+    select(func.nullif(func.count(), 0))
+    .join_from(
+        WaitlistEntry,
+        MY_ENTRY,
+        and_(MY_ENTRY.trip_id == WaitlistEntry.trip_id, MY_ENTRY.user_id == VIEWER_ID),
     )
-    .correlate(Region)
-    .order_by(Trip.start_date, Trip.id)
-    .limit(ROW_LIMIT)
-    .lateral()
-)
-FEED_PAGE = (
-    select(REGION_PAGE.c.id)
-    .select_from(Region)
-    .join(REGION_PAGE, true())
-    .where(Region.id.in_(select(func.unnest(User.region_ids)).where(User.id == VIEWER_ID)))
-    .order_by(REGION_PAGE.c.start_date, REGION_PAGE.c.id)
-    .limit(ROW_LIMIT)
-    .subquery()
-)
-SELECT_FEED = (
-    select(*SUMMARY_COLUMNS)
-    .join_from(FEED_PAGE, Trip, Trip.id == FEED_PAGE.c.id)
-    .outerjoin(User, User.id == Trip.guide_id)
-    .order_by(Trip.start_date, Trip.id)
+    .where(WaitlistEntry.trip_id == Trip.id)
+    .where(WaitlistEntry.sequence_number <= MY_ENTRY.sequence_number)
 )
 
+PERMISSION_COLUMNS = (
+    access.IS_GUIDE.label("is_guide"),
+    access.CAN_JOIN.label("can_join"),
+    access.CAN_LEAVE.label("can_leave"),
+    access.CAN_EDIT.label("can_edit"),
+)
+SELECT_PERMISSIONS = (
+    select(access.IS_PARTICIPANT.label("is_joined"), *PERMISSION_COLUMNS)
+    .join_from(Trip, Region)
+    .where(Trip.id == TRIP_ID, access.IS_VISIBLE)
+)
 SELECT_DETAIL = (
-    select(
-        *SUMMARY_COLUMNS,
+    select_summaries(
+        *MY_TRIP_COLUMNS,
+        *PERMISSION_COLUMNS,
         Trip.guide_id,
         Trip.description,
         Trip.destination,
@@ -83,47 +67,37 @@ SELECT_DETAIL = (
         Trip.meet_label,
         Trip.seats,
         Trip.lodging,
-        access.CAN_JOIN.label("can_join"),
-        access.CAN_LEAVE.label("can_leave"),
-        access.CAN_EDIT.label("can_edit"),
+        Trip.club_id,
+        Region.time_zone,
+        TRIP_CLUB.label("club"),
+        case((access.IS_GUIDE, Trip.invite_token)).label("invite_token"),
+        MY_VEHICLE.label("my_vehicle"),
+        WAITLIST_COUNT.label("waitlist_count"),
+        WAITLIST_POSITION.label("waitlist_position"),
+        access.HAS_STARTED.label("has_started"),
+        access.CAN_OPEN_CHAT.label("can_open_chat"),
     )
-    .join_from(Trip, Region)
-    .outerjoin(User, User.id == Trip.guide_id)
-    .where(Trip.id == bindparam("trip_id"), access.IS_VISIBLE)
+    .join(Region, Region.id == Trip.region_id)
+    .where(Trip.id == TRIP_ID, access.IS_VISIBLE)
 )
 SELECT_PARTICIPANTS = (
     select(User.id, User.name, User.avatar_url)
     .join_from(Participation, User)
-    .where(Participation.trip_id == bindparam("trip_id"))
+    .where(Participation.trip_id == TRIP_ID)
     .order_by(Participation.joined_at)
 )
 
-FEED_PAGINATOR = Paginator(tuple[date, UUID], lambda row: (row["start_date"], row["id"]))
+
+async def find_permissions(session: Session, user_id: UUID, trip_id: UUID) -> Row | None:
+    """Return what the user may do with the trip, or None when they may not see it."""
+    return await fetch_row(session, SELECT_PERMISSIONS, viewer_id=user_id, trip_id=trip_id)
 
 
-async def list_feed(
-    session: Session,
-    viewer_id: UUID,
-    *,
-    vehicle_types: list[VehicleType],
-    difficulties: list[int],
-    cursor: str | None,
-    limit: int,
-) -> PageContent:
-    after_date, after_id = (
-        FEED_PAGINATOR.decode_cursor(cursor) if cursor else (date.min, UUID(int=0))
-    )
-    rows = await fetch_rows(
-        session,
-        SELECT_FEED,
-        viewer_id=viewer_id,
-        vehicle_types=[member.value for member in vehicle_types or VehicleType],
-        difficulties=difficulties or ALL_DIFFICULTIES,
-        after_date=after_date,
-        after_id=after_id,
-        row_limit=limit + 1,
-    )
-    return FEED_PAGINATOR.create_page(rows, limit)
+async def get_permissions(session: Session, viewer_id: UUID, trip_id: UUID) -> Row:
+    permissions = await find_permissions(session, viewer_id, trip_id)
+    if permissions is None:
+        raise NotFoundError("Trip")
+    return permissions
 
 
 async def get_visible_trip_row(session: Session, viewer_id: UUID, trip_id: UUID) -> Row:
@@ -136,3 +110,35 @@ async def get_visible_trip_row(session: Session, viewer_id: UUID, trip_id: UUID)
 async def get_trip_detail(session: Session, viewer_id: UUID, trip_id: UUID) -> Row:
     row = await get_visible_trip_row(session, viewer_id, trip_id)
     return {**row, "participants": await fetch_rows(session, SELECT_PARTICIPANTS, trip_id=trip_id)}
+
+
+async def list_participant_ids(session: Session, trip_id: UUID) -> list[UUID]:
+    statement = select(Participation.user_id).where(Participation.trip_id == trip_id)
+    return list(await session.scalars(statement))
+
+
+async def lock_trip(session: Session, trip_id: UUID) -> Trip:
+    """Lock the trip, and with it its roster, waitlist and reviews, until the transaction ends."""
+    await session.flush()
+    trip = await session.get(Trip, trip_id, with_for_update=True, populate_existing=True)
+    if trip is None:
+        raise NotFoundError("Trip")
+    return trip
+
+
+async def lock_visible_trip(session: Session, viewer_id: UUID, trip_id: UUID) -> tuple[Trip, Row]:
+    """Lock the trip. Return it and the viewer's permissions on it."""
+    trip = await lock_trip(session, trip_id)
+    # A separate statement sees what the previous holder of the lock committed.
+    return trip, await get_permissions(session, viewer_id, trip_id)
+
+
+def require_guide(permissions: Row) -> None:
+    if not permissions["is_guide"]:
+        raise ForbiddenError("forbidden", "The viewer is not the guide of the trip")
+
+
+async def lock_guided_trip(session: Session, viewer_id: UUID, trip_id: UUID) -> Trip:
+    trip, permissions = await lock_visible_trip(session, viewer_id, trip_id)
+    require_guide(permissions)
+    return trip

@@ -1,4 +1,5 @@
-from datetime import date, time
+from datetime import date, datetime, time
+from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
@@ -9,14 +10,16 @@ from koleya.core.schemas import (
     DescriptionText,
     Latitude,
     Longitude,
+    MessageText,
     Money,
     Omittable,
     PatchModel,
+    PhotoUrl,
     ShortText,
     Text,
 )
 from koleya.core.vehicle_types import VehicleType
-from koleya.trips.models import TripStatus, TripVisibility
+from koleya.trips.models import ReviewTarget, TripStatus, TripVisibility
 from koleya.users.schemas import UserSummary
 
 Title = Annotated[Text, Field(min_length=3, max_length=80)]
@@ -28,6 +31,20 @@ VehicleTypes = Annotated[
     AfterValidator(lambda types: [member for member in VehicleType if member in types]),
 ]
 EditableStatus = Literal[TripStatus.DRAFT, TripStatus.PUBLISHED]
+# Keeps date arithmetic on a trip far from the limits of `date`.
+TripDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2200, 1, 1))]
+InviteToken = Annotated[Text, Field(max_length=200)]
+
+
+class GuideBadge(StrEnum):
+    GUIDE = "guide"
+    TOP_GUIDE = "top_guide"
+
+
+class MyTripsScope(StrEnum):
+    UPCOMING = "upcoming"
+    DRAFTS = "drafts"
+    PAST = "past"
 
 
 class TripCreate(ApiModel):
@@ -36,8 +53,8 @@ class TripCreate(ApiModel):
     title: Title
     description: DescriptionText = ""
     destination: ShortText = ""
-    start_date: date
-    end_date: date
+    start_date: TripDate
+    end_date: TripDate
     meet_time: time | None = None
     meet_lat: Latitude
     meet_lng: Longitude
@@ -47,7 +64,9 @@ class TripCreate(ApiModel):
     difficulty: Difficulty
     lodging: ShortText = ""
     price: Money = 0
+    cover_url: PhotoUrl | None = None
     visibility: TripVisibility = TripVisibility.OPEN
+    club_id: UUID | None = None
     status: EditableStatus = TripStatus.PUBLISHED
 
 
@@ -56,8 +75,8 @@ class TripUpdate(PatchModel):
     title: Omittable[Title] = None
     description: Omittable[DescriptionText] = None
     destination: Omittable[ShortText] = None
-    start_date: Omittable[date] = None
-    end_date: Omittable[date] = None
+    start_date: Omittable[TripDate] = None
+    end_date: Omittable[TripDate] = None
     meet_time: time | None = None
     meet_lat: Omittable[Latitude] = None
     meet_lng: Omittable[Longitude] = None
@@ -67,8 +86,28 @@ class TripUpdate(PatchModel):
     difficulty: Omittable[Difficulty] = None
     lodging: Omittable[ShortText] = None
     price: Omittable[Money] = None
+    cover_url: PhotoUrl | None = None
     visibility: Omittable[TripVisibility] = None
+    club_id: UUID | None = None
     status: Omittable[Literal[TripStatus.PUBLISHED]] = None
+
+
+class TripCancellation(ApiModel):
+    reason: ShortText = ""
+
+
+class JoinRequest(ApiModel):
+    invite_token: InviteToken | None = None
+
+
+class VehicleChoice(ApiModel):
+    vehicle_id: UUID | None
+
+
+class TripReviewCreate(ApiModel):
+    target_type: ReviewTarget
+    stars: Annotated[int, Field(ge=1, le=5)]
+    text: MessageText = ""
 
 
 class TripSummary(ApiModel):
@@ -81,13 +120,42 @@ class TripSummary(ApiModel):
     vehicle_types: list[VehicleType]
     difficulty: int
     price: int
+    cover_url: str | None
     visibility: TripVisibility
     status: TripStatus
     guide: UserSummary | None
+    # The badge and the rating are those of the trip's region.
+    guide_badge: GuideBadge
+    guide_rating: float | None
     is_joined: bool
 
 
-class TripDetail(TripSummary):
+class MyTrip(TripSummary):
+    is_waitlisted: bool
+    # The last day has passed in the trip's region.
+    has_ended: bool
+    cancellation_reason: str
+    # The reviews that the viewer may still write.
+    reviewable_targets: list[ReviewTarget]
+
+
+class TripReference(ApiModel):
+    id: UUID
+    title: str
+
+
+class TripClub(ApiModel):
+    id: UUID
+    name: str
+
+
+class TripVehicle(ApiModel):
+    id: UUID
+    name: str
+    type: VehicleType
+
+
+class TripDetail(MyTrip):
     guide_id: UUID | None
     description: str
     destination: str
@@ -97,7 +165,83 @@ class TripDetail(TripSummary):
     meet_label: str
     seats: int
     lodging: str
+    club_id: UUID | None
+    club: TripClub | None
+    # Returned only to the guide.
+    invite_token: str | None
     participants: list[UserSummary]
+    my_vehicle: TripVehicle | None
+    waitlist_count: int
+    # Starts at 1.
+    waitlist_position: int | None
+    has_started: bool
+    is_guide: bool
     can_join: bool
     can_leave: bool
     can_edit: bool
+    can_open_chat: bool
+
+
+class CalendarDay(ApiModel):
+    date: date
+    trip_count: int
+
+
+class CalendarDays(ApiModel):
+    days: list[CalendarDay]
+
+
+class RosterEntry(ApiModel):
+    user: UserSummary
+    vehicle: TripVehicle | None
+    is_paid: bool
+    # Null unless the rider shares them and the trip is still published.
+    phone: str | None
+    emergency_contact: str | None
+
+
+class Roster(ApiModel):
+    trip_title: str
+    price: int
+    seats: int
+    is_frozen: bool
+    participants: list[RosterEntry]
+    waitlist: list[UserSummary]
+
+
+class TripReviewItem(ApiModel):
+    id: UUID
+    author: UserSummary | None
+    target_type: ReviewTarget
+    stars: int
+    text: str
+    created_at: datetime
+    # Null when the viewer may not see the trip.
+    trip: TripReference | None
+
+
+class RegionRank(ApiModel):
+    region_id: UUID
+    rank: int
+    badge: GuideBadge
+
+
+class GuideProfile(ApiModel):
+    """Totals over all regions. `badge` is null for a rider who has never published a trip."""
+
+    badge: GuideBadge | None
+    completed_trips: int
+    avg_rating: float | None
+    review_count: int
+    people_taken: int
+    # Completed trips on which the user was a participant.
+    ridden_trips: int
+    ranks: list[RegionRank]
+
+
+class RankedGuide(UserSummary):
+    rank: int
+    badge: GuideBadge
+    completed_trips: int
+    avg_rating: float | None
+    people_taken: int

@@ -1,61 +1,81 @@
-from datetime import date
+"""Creating and editing a trip."""
+
 from uuid import UUID
 
 from sqlalchemy import update
 
+from koleya.chats.membership import ChatKind, add_chat_member, create_chat, rename_chat
 from koleya.core.database import Row, insert_once
-from koleya.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from koleya.core.errors import ForbiddenError
 from koleya.core.resources import Session
-from koleya.regions.models import Region
-from koleya.regions.service import get_region, get_region_today
-from koleya.trips.models import Trip, TripStatus
-from koleya.trips.queries import get_visible_trip_row
+from koleya.media.service import set_media_references
+from koleya.regions.service import get_region
+from koleya.trips.announcements import announce_changes, announce_trip
+from koleya.trips.invites import create_invite_token, reset_audience
+from koleya.trips.models import Trip, TripStatus, TripVisibility
+from koleya.trips.queries import lock_visible_trip
 from koleya.trips.schemas import TripCreate, TripUpdate
+from koleya.trips.seats import fill_seats_from_waitlist
+from koleya.trips.validation import (
+    validate_club,
+    validate_end_date,
+    validate_seats,
+    validate_start_date,
+)
 from koleya.users.models import User
 
-MAXIMUM_TRIP_DAYS = 60
+MEDIA_SUBJECT_TYPE = "trip"
+NULLABLE_FIELDS = frozenset({"meet_time", "cover_url", "club_id"})
+AUDIENCE_FIELDS = {"visibility", "club_id"}
 
 
-async def lock_visible_trip(session: Session, viewer_id: UUID, trip_id: UUID) -> tuple[Trip, Row]:
-    """Lock the trip until the transaction ends. Return it and the viewer's permissions on it."""
-    trip = await session.get(Trip, trip_id, with_for_update=True)
-    if trip is None:
-        raise NotFoundError("Trip")
-    # A separate statement sees what the previous holder of the lock committed.
-    return trip, await get_visible_trip_row(session, viewer_id, trip_id)
+async def reference_cover(session: Session, guide_id: UUID, trip: Trip) -> None:
+    await set_media_references(
+        session,
+        owner_id=guide_id,
+        subject_type=MEDIA_SUBJECT_TYPE,
+        subject_id=trip.id,
+        urls=[trip.cover_url] if trip.cover_url else [],
+    )
 
 
-def validate_start_date(start_date: date, region: Region) -> None:
-    today = get_region_today(region)
-    if start_date < today:
-        raise InvalidFieldError("startDate", "past", f"startDate {start_date} is before {today}")
-
-
-def validate_end_date(start_date: date, end_date: date) -> None:
-    if end_date < start_date:
-        raise InvalidFieldError(
-            "endDate", "before_start", f"endDate {end_date} is before startDate {start_date}"
-        )
-    if (end_date - start_date).days >= MAXIMUM_TRIP_DAYS:
-        raise InvalidFieldError(
-            "endDate", "too_long", f"endDate makes the trip longer than {MAXIMUM_TRIP_DAYS} days"
-        )
-
-
-async def handle_publication(session: Session, trip: Trip) -> None:
-    await session.execute(update(User).where(User.id == trip.guide_id).values(is_guide=True))
+async def handle_publication(session: Session, guide_id: UUID, trip: Trip) -> None:
+    await session.execute(update(User).where(User.id == guide_id).values(is_guide=True))
+    await add_chat_member(session, trip.id, guide_id, can_moderate=True)
+    await announce_trip(session, trip)
 
 
 async def create_trip(session: Session, guide_id: UUID, request: TripCreate) -> Trip:
     region = await get_region(session, request.region_id)
     validate_end_date(request.start_date, request.end_date)
-    values = {**request.model_dump(), "guide_id": guide_id}
-    trip, is_new = await insert_once(session, Trip, values, owner_column="guide_id")
-    if is_new:
-        validate_start_date(trip.start_date, region)
-        if trip.status == TripStatus.PUBLISHED:
-            await handle_publication(session, trip)
+    values = request.model_dump()
+    if request.visibility == TripVisibility.CLUB:
+        await validate_club(session, guide_id, request.club_id)
+    else:
+        values["club_id"] = None
+    server_values = {"guide_id": guide_id, "invite_token": create_invite_token(request.visibility)}
+    trip, is_new = await insert_once(session, Trip, values | server_values, owner_column="guide_id")
+    if not is_new:
+        await apply_repeated_creation(session, guide_id, trip.id, values)
+        return trip
+    validate_start_date(trip.start_date, region)
+    await create_chat(session, ChatKind.TRIP, trip.id, trip.title)
+    if trip.cover_url:
+        await reference_cover(session, guide_id, trip)
+    if trip.status == TripStatus.PUBLISHED:
+        await handle_publication(session, guide_id, trip)
     return trip
+
+
+async def apply_repeated_creation(
+    session: Session, guide_id: UUID, trip_id: UUID, values: Row
+) -> None:
+    """The guide can edit the form between a lost response and the retry, so the retry wins."""
+    trip, permissions = await lock_visible_trip(session, guide_id, trip_id)
+    if permissions["can_edit"]:
+        # A published trip never becomes a draft again.
+        status = trip.status if trip.status == TripStatus.PUBLISHED else values["status"]
+        await apply_values(session, guide_id, trip, values | {"status": status})
 
 
 async def update_trip(
@@ -64,23 +84,47 @@ async def update_trip(
     trip, permissions = await lock_visible_trip(session, viewer_id, trip_id)
     if not permissions["can_edit"]:
         raise ForbiddenError("forbidden", "Only the guide can edit a draft or published trip")
-    changes = {
-        name: value
-        for name, value in request.get_changes(nullable_fields=frozenset({"meet_time"})).items()
-        if value != getattr(trip, name)
-    }
-    region = await get_region(session, changes.get("region_id", trip.region_id))
+    values = request.get_changes(nullable_fields=NULLABLE_FIELDS)
+    if values.get("visibility", trip.visibility) != TripVisibility.CLUB:
+        values["club_id"] = None
+    await apply_values(session, viewer_id, trip, values)
+
+
+async def apply_values(session: Session, guide_id: UUID, trip: Trip, values: Row) -> None:
+    changes = {name: value for name, value in values.items() if value != getattr(trip, name)}
+    await validate_changes(session, guide_id, trip, changes)
     for name, value in changes.items():
         setattr(trip, name, value)
 
-    if "start_date" in changes or "status" in changes:
-        validate_start_date(trip.start_date, region)
-    validate_end_date(trip.start_date, trip.end_date)
-    if trip.seats < trip.participant_count:
-        raise InvalidFieldError(
-            "seats",
-            "below_participants",
-            f"seats {trip.seats} is below the participant count {trip.participant_count}",
-        )
+    if "title" in changes:
+        await rename_chat(session, trip.id, trip.title)
+    if "cover_url" in changes:
+        await reference_cover(session, guide_id, trip)
+    if AUDIENCE_FIELDS & changes.keys():
+        await reset_audience(session, trip)
     if "status" in changes:
-        await handle_publication(session, trip)
+        await handle_publication(session, guide_id, trip)
+    elif trip.status == TripStatus.PUBLISHED:
+        await handle_published_changes(session, trip, set(changes))
+
+
+async def validate_changes(session: Session, guide_id: UUID, trip: Trip, changes: Row) -> None:
+    region = await get_region(session, changes.get("region_id", trip.region_id))
+    start_date = changes.get("start_date", trip.start_date)
+    if {"start_date", "status"} & changes.keys():
+        validate_start_date(start_date, region)
+    validate_end_date(start_date, changes.get("end_date", trip.end_date))
+    validate_seats(changes.get("seats", trip.seats), trip.participant_count)
+    is_club_trip = changes.get("visibility", trip.visibility) == TripVisibility.CLUB
+    if is_club_trip and {*AUDIENCE_FIELDS, "status"} & changes.keys():
+        await validate_club(session, guide_id, changes.get("club_id", trip.club_id))
+
+
+async def handle_published_changes(session: Session, trip: Trip, changed_fields: set[str]) -> None:
+    if "end_date" in changed_fields:
+        trip.is_guide_reminded = False
+    if AUDIENCE_FIELDS & changed_fields:
+        await announce_trip(session, trip)
+    await announce_changes(session, trip, changed_fields)
+    if "seats" in changed_fields:
+        await fill_seats_from_waitlist(session, trip)

@@ -31,3 +31,38 @@ async def create_trip(guide, **overrides):
 
 async def join_trip(rider, trip):
     return await rider.put(f"/trips/{trip['id']}/participation")
+
+
+async def create_joined_trip(guide, riders, **overrides):
+    trip = await create_trip(guide, **overrides)
+    for rider in riders:
+        await rider.put(
+            f"/trips/{trip['id']}/participation", json={"inviteToken": trip["inviteToken"]}
+        )
+    return trip
+
+
+async def create_completed_trip(guide, riders=(), **overrides):
+    trip = await create_joined_trip(guide, riders, **overrides)
+    return (await guide.post(f"/trips/{trip['id']}/complete")).raise_for_status().json()
+
+
+async def get_trip(viewer, trip):
+    return (await viewer.get(f"/trips/{trip['id']}")).raise_for_status().json()
+
+
+async def open_invite(rider, trip):
+    return await rider.get(f"/trips/{trip['id']}", params={"inviteToken": trip["inviteToken"]})
+
+
+async def review_trip(rider, trip, target_type="guide", stars=5, text=""):
+    body = {"targetType": target_type, "stars": stars, "text": text}
+    return await rider.post(f"/trips/{trip['id']}/reviews", json=body)
+
+
+async def list_participant_ids(guide, trip):
+    return [participant["id"] for participant in (await get_trip(guide, trip))["participants"]]
+
+
+async def list_notification_kinds(user):
+    return [item["kind"] for item in await user.list_items("/notifications")]

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from koleya.trips.models import Trip
+from tests.builders.media import upload_photo
 from tests.builders.records import update_record
 from tests.builders.trips import build_trip, create_trip, get_date, join_trip
 from tests.builders.users import KAMCHATKA_ID
@@ -17,6 +18,9 @@ from tests.builders.users import KAMCHATKA_ID
         ({"startDate": get_date(-1)}, "startDate"),
         ({"startDate": get_date(5), "endDate": get_date(4)}, "endDate"),
         ({"startDate": get_date(1), "endDate": get_date(61)}, "endDate"),
+        ({"startDate": "9999-12-31", "endDate": get_date(1)}, "startDate"),
+        ({"visibility": "club"}, "clubId"),
+        ({"visibility": "club", "clubId": str(uuid4())}, "clubId"),
         ({"seats": 0}, "seats"),
         ({"seats": 51}, "seats"),
         ({"vehicleTypes": []}, "vehicleTypes"),
@@ -70,3 +74,58 @@ async def test_update_trip_accepts_unchanged_past_start_date(guide, resources):
     await update_record(resources, Trip, trip["id"], start_date=get_date(-1))
     body = {"title": "Renamed", "startDate": get_date(-1)}
     assert (await guide.patch(f"/trips/{trip['id']}", json=body)).json()["title"] == "Renamed"
+
+
+async def test_create_trip_applies_values_edited_before_retry(guide):
+    trip = await create_trip(guide, title="First title")
+    retried_trip = await create_trip(guide, id=trip["id"], title="Second title", seats=3)
+    assert (retried_trip["title"], retried_trip["seats"]) == ("Second title", 3)
+
+
+async def test_create_trip_publishes_draft_when_retried_as_published(guide, rider):
+    trip = await create_trip(guide, status="draft")
+    await create_trip(guide, id=trip["id"], status="published")
+    assert await rider.list_ids("/trips") == [trip["id"]]
+
+
+async def test_create_trip_keeps_trip_published_when_retried_as_draft(guide):
+    trip = await create_trip(guide)
+    assert (await create_trip(guide, id=trip["id"], status="draft"))["status"] == "published"
+
+
+async def test_create_trip_keeps_invite_token_when_repeated(guide):
+    trip = await create_trip(guide, visibility="link")
+    retried_trip = await create_trip(guide, id=trip["id"], visibility="link")
+    assert retried_trip["inviteToken"] == trip["inviteToken"]
+
+
+async def test_create_draft_does_not_make_author_a_guide(rider):
+    await create_trip(rider, status="draft")
+    assert (await rider.get("/me")).json()["isGuide"] is False
+
+
+async def test_create_trip_stores_own_cover(guide):
+    url = await upload_photo(guide)
+    assert (await create_trip(guide, coverUrl=url))["coverUrl"] == url
+
+
+async def test_create_trip_refuses_cover_of_another_user(guide, rider):
+    body = build_trip(coverUrl=await upload_photo(rider))
+    assert (await guide.post("/trips", json=body)).json()["code"] == "photo_not_found"
+
+
+async def test_update_trip_clears_cover(guide):
+    trip = await create_trip(guide, coverUrl=await upload_photo(guide))
+    response = await guide.patch(f"/trips/{trip['id']}", json={"coverUrl": None})
+    assert response.json()["coverUrl"] is None
+
+
+async def test_delete_trip_removes_draft(guide):
+    trip = await create_trip(guide, status="draft")
+    await guide.delete(f"/trips/{trip['id']}")
+    assert await guide.list_ids("/trips/mine", scope="drafts") == []
+
+
+async def test_delete_trip_returns_409_for_published_trip(guide):
+    trip = await create_trip(guide)
+    assert (await guide.delete(f"/trips/{trip['id']}")).status_code == 409

@@ -29,7 +29,7 @@ export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
   const { id } = trip;
 
   async function submitJoin(): Promise<void> {
-    const joinedTrip = await joinTrip({ id }).unwrap();
+    const joinedTrip = await joinTrip({ id, joinRequest: {} }).unwrap();
     // Shows the seat without waiting for the refetch.
     dispatch(api.util.updateQueryData('getTrip', { id }, () => joinedTrip));
   }
