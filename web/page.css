@@ -70,3 +70,11 @@ html {
     background: #121614;
   }
 }
+
+/* A mouse cannot swipe, so rows of chips and photos keep the scroll bar that a phone hides. */
+@media (pointer: fine) {
+  :root body div {
+    scrollbar-width: thin;
+    scrollbar-color: #7d868180 transparent;
+  }
+}
