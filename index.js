@@ -1,10 +1,10 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 
-import { apiUrl, name, webUrl } from './app.json';
+import { apiUrl, name, supportEmail, webUrl } from './app.json';
 import { nativeAdapters } from './src/adapters/native/nativeAdapters';
 import { App } from './src/App';
 
-const config = { apiUrl, webUrl };
+const config = { apiUrl, webUrl, supportEmail };
 
 AppRegistry.registerComponent(name, () => () => <App adapters={nativeAdapters} config={config} />);

@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 import { AppRegistry, LogBox } from 'react-native';
 
-import { name } from '../app.json';
+import { name, supportEmail } from '../app.json';
 import { nativeAdapters } from '../src/adapters/native/nativeAdapters';
 import { App } from '../src/App';
 import { addStandIns } from './standIns';
@@ -11,7 +11,7 @@ import { TestLogins } from './TestLogins';
 LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 // Android reaches these addresses through `adb reverse`.
-const config = { apiUrl: 'http://localhost:8000', webUrl: 'http://localhost:5173' };
+const config = { apiUrl: 'http://localhost:8000', webUrl: 'http://localhost:5173', supportEmail };
 const adapters = addStandIns(nativeAdapters, config);
 
 AppRegistry.registerComponent(name, () => () => (

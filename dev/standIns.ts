@@ -3,6 +3,7 @@ import axios from 'axios';
 import type { Adapters } from '../src/adapters/adapters';
 import type { AppConfig } from '../src/config';
 import { ContourMap } from './ContourMap';
+import { demoContacts } from './demoContacts';
 
 // The dev gateway's call-in numbers.
 const CALL_IN_PREFIX = '+780055501';
@@ -10,6 +11,7 @@ const CALL_IN_PREFIX = '+780055501';
 export function addStandIns(adapters: Adapters, config: AppConfig): Adapters {
   return {
     ...adapters,
+    contacts: demoContacts,
     MapView: ContourMap,
     externalLinks: {
       ...adapters.externalLinks,

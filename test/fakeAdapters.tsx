@@ -41,6 +41,7 @@ function FakeMap({ label, markers = [], ...handlers }) {
 
 export function createFakeAdapters(): Adapters {
   return {
+    contacts: { readPhoneNumbers: jest.fn(async () => []) },
     deviceName: 'Test phone',
     externalLinks: {
       openWebPage: jest.fn(async () => {}),

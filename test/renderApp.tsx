@@ -9,7 +9,11 @@ import { buildMe, buildPage, KAMCHATKA, KARELIA } from './builders/users';
 import { createFakeAdapters } from './fakeAdapters';
 import { FakeServer } from './FakeServer';
 
-const config = { apiUrl: 'https://koleya.test/api', webUrl: 'https://koleya.test' };
+const config = {
+  apiUrl: 'https://koleya.test/api',
+  webUrl: 'https://koleya.test',
+  supportEmail: 'support@koleya.test',
+};
 
 configure({ asyncUtilTimeout: 5_000 });
 

@@ -1,6 +1,7 @@
 import { type ComponentType, createContext } from 'react';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
+import type { Contacts } from './contacts';
 import type { ExternalLinks } from './externalLinks';
 import type { Files } from './files';
 import type { FocusScopeProps } from './focusScope';
@@ -11,6 +12,10 @@ import type { TokenStorage } from './tokenStorage';
 
 /** The device features that an entry point hands to the app. */
 export interface Adapters {
+  /** Resets the address bar, so that the next sign-in starts at the feed. Only a browser has one. */
+  clearLocation?: () => void;
+  /** Null where the device offers no address book. */
+  contacts: Contacts | null;
   /** Names this device in the account's list of signed-in devices. */
   deviceName: string;
   externalLinks: ExternalLinks;

@@ -2484,6 +2484,7 @@ export type Me = {
 };
 export type MeUpdate = {
   name?: string;
+  avatarUrl?: string | null;
   regionIds?: string[];
   isFindableByPhone?: boolean;
   sharesContactsWithGuides?: boolean;

@@ -1,20 +1,26 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFollowUserMutation, type UserSummary, useUnfollowUserMutation } from '../api/generated';
 import { useCurrentUser } from '../store/hooks';
 import { Button, type ButtonProps } from './Button';
+import { IconButton } from './IconButton';
 import { useToast } from './Toast';
 
 interface FollowButtonProps extends Pick<ButtonProps, 'isSmall' | 'style'> {
   user: UserSummary;
   isFollowed: boolean;
+  /** For a row that has no room for a label. */
+  isIconOnly?: boolean;
 }
 
 /** Follows or unfollows `user`. Renders nothing for the signed-in user. */
 export function FollowButton({
   user,
   isFollowed,
+  isIconOnly,
   ...buttonProps
 }: FollowButtonProps): ReactElement | null {
   const { t } = useTranslation();
@@ -42,14 +48,26 @@ export function FollowButton({
     }
   }
 
-  return user.id === currentUser.id ? null : (
+  if (user.id === currentUser.id) {
+    return null;
+  }
+  const state = isActive ? 'active' : 'action';
+  const accessibleLabel = t(`profile.follow.${state}Label`, { name: user.name });
+  const variant = isActive ? 'secondary' : 'primary';
+  return isIconOnly ? (
+    <IconButton
+      icon={isActive ? UserCheck : UserPlus}
+      label={accessibleLabel}
+      variant={variant}
+      isDisabled={isSaving}
+      onPress={toggleFollow}
+    />
+  ) : (
     <Button
       {...buttonProps}
-      label={t(isActive ? 'profile.follow.active' : 'profile.follow.action')}
-      accessibleLabel={t(isActive ? 'profile.follow.activeLabel' : 'profile.follow.actionLabel', {
-        name: user.name,
-      })}
-      variant={isActive ? 'secondary' : 'primary'}
+      label={t(`profile.follow.${state}`)}
+      accessibleLabel={accessibleLabel}
+      variant={variant}
       isLoading={isSaving}
       onPress={toggleFollow}
     />

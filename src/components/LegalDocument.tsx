@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from './Card';
@@ -9,7 +9,13 @@ export const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
 export type LegalDocumentName = (typeof LEGAL_DOCUMENTS)[number];
 
-export function LegalDocument({ name }: { name: LegalDocumentName }): ReactElement {
+interface LegalDocumentProps {
+  name: LegalDocumentName;
+  /** Shown after the last section. */
+  children?: ReactNode;
+}
+
+export function LegalDocument({ name, children }: LegalDocumentProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollBody>
@@ -21,6 +27,7 @@ export function LegalDocument({ name }: { name: LegalDocumentName }): ReactEleme
           <Text color="textSecondary">{text}</Text>
         </Card>
       ))}
+      {children}
     </ScrollBody>
   );
 }

@@ -4,6 +4,8 @@ import { ContentColumn } from '../components/ContentColumn';
 import { NameScreen } from '../screens/auth/NameScreen';
 import { RegionPicker } from '../screens/auth/RegionPicker';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { PublicPageScreen } from '../screens/settings/PublicPageScreen';
+import { usePublicPage } from '../screens/settings/usePublicPage';
 import { CurrentUserContext, useAppSelector } from '../store/hooks';
 import { BackgroundServices } from './BackgroundServices';
 import { Navigation } from './Navigation';
@@ -13,11 +15,16 @@ import { usePendingLink } from './usePendingLink';
 export function SessionGate(): ReactElement {
   const user = useAppSelector(state => state.session.user);
   const getInitialUrl = usePendingLink(Boolean(user?.name && user.regionIds.length));
+  const [publicPage, closePublicPage] = usePublicPage(user !== null);
 
   if (!user) {
     return (
       <ContentColumn>
-        <SignInScreen />
+        {publicPage ? (
+          <PublicPageScreen page={publicPage} onClose={closePublicPage} />
+        ) : (
+          <SignInScreen />
+        )}
       </ContentColumn>
     );
   }

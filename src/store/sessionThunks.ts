@@ -16,15 +16,23 @@ export function signIn({
   };
 }
 
-/** Clears the device's data. Without a connection, the sign-in record expires by itself. */
-export function signOut(): AppThunk<Promise<void>> {
+/** Drops the tokens and everything that the device stores for the user. */
+export function clearSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiClient, adapters }) => {
-    await apiClient
-      .request({ method: 'POST', url: '/auth/sign-out', timeout: SIGN_OUT_TIMEOUT_MS })
-      .catch(() => undefined);
     await apiClient.endSession();
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
+    adapters.clearLocation?.();
     await adapters.files.deleteAllFiles();
+  };
+}
+
+/** Without a connection, the sign-in record expires by itself. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    await apiClient
+      .request({ method: 'POST', url: '/auth/sign-out', timeout: SIGN_OUT_TIMEOUT_MS })
+      .catch(() => undefined);
+    await dispatch(clearSession());
   };
 }

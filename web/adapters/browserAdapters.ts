@@ -1,5 +1,6 @@
 import type { Adapters } from '../../src/adapters/adapters';
 import { BrowserMap } from './BrowserMap';
+import { contacts } from './contacts';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
 import { FocusScope } from './FocusScope';
@@ -8,6 +9,8 @@ import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 export const browserAdapters: Adapters = {
+  clearLocation: () => window.history.replaceState(null, '', '/'),
+  contacts,
   deviceName: 'Web',
   externalLinks,
   files,

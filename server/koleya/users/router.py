@@ -4,9 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from koleya.auth.dependencies import CurrentViewer
+from koleya.chats.membership import set_region_chats
 from koleya.core.database import Row
 from koleya.core.dependencies import ReadSession, WriteSession
 from koleya.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit, Page, PageContent
+from koleya.media.service import set_media_references
+from koleya.notifications.service import NotificationKind, delete_notifications, notify_users
 from koleya.users import phone_lookup, profiles, relations, service
 from koleya.users.models import User
 from koleya.users.schemas import (
@@ -41,7 +44,18 @@ async def get_me(viewer: CurrentViewer, session: ReadSession) -> User:
 
 @router.patch("/me", response_model=Me, tags=USER_CONTENT_TAGS)
 async def update_me(viewer: CurrentViewer, session: WriteSession, update: MeUpdate) -> User:
-    return await service.update_user(session, viewer.id, update)
+    user = await service.update_user(session, viewer.id, update)
+    if "avatar_url" in update.model_fields_set:
+        await set_media_references(
+            session,
+            owner_id=user.id,
+            subject_type=service.AVATAR_SUBJECT_TYPE,
+            subject_id=user.id,
+            urls=[user.avatar_url] if user.avatar_url else [],
+        )
+    if update.region_ids is not None:
+        await set_region_chats(session, user.id, user.region_ids)
+    return user
 
 
 @router.get("/me/following", response_model=Page[RelatedUser], tags=["users"])
@@ -92,12 +106,23 @@ async def get_user(viewer: CurrentViewer, session: ReadSession, id: UUID) -> Row
 
 @router.put("/users/{id}/follow", status_code=204, tags=FOLLOW_TAGS)
 async def follow_user(viewer: CurrentViewer, session: WriteSession, id: UUID) -> None:
-    await relations.follow_user(session, viewer.id, id)
+    if await relations.follow_user(session, viewer.id, id):
+        follower = await service.get_user(session, viewer.id)
+        await notify_users(
+            session,
+            [id],
+            NotificationKind.NEW_FOLLOWER,
+            subject_id=follower.id,
+            subject_title=follower.name,
+            actor_id=follower.id,
+        )
 
 
 @router.delete("/users/{id}/follow", status_code=204, tags=FOLLOW_TAGS)
 async def unfollow_user(viewer: CurrentViewer, session: WriteSession, id: UUID) -> None:
     await relations.unfollow_user(session, viewer.id, id)
+    # Otherwise following again and again would fill the inbox.
+    await delete_notifications(session, viewer.id, user_ids={id} - {viewer.id})
 
 
 @router.put("/users/{id}/block", status_code=204, tags=USER_CONTENT_TAGS)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from koleya.core.schemas import ApiModel, Omittable, PatchModel, ShortText, Text
+from koleya.core.schemas import ApiModel, Omittable, PatchModel, PhotoUrl, ShortText, Text
 
 MAXIMUM_LOOKUP_PHONES = 5_000
 
@@ -53,6 +53,7 @@ class Me(UserSummary):
 
 class MeUpdate(PatchModel):
     name: Omittable[Annotated[Text, Field(min_length=1, max_length=60)]] = None
+    avatar_url: PhotoUrl | None = None
     region_ids: Omittable[Annotated[list[UUID], Field(min_length=1, max_length=100)]] = None
     is_findable_by_phone: Omittable[bool] = None
     shares_contacts_with_guides: Omittable[bool] = None

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from '../adapters';
+import { contacts } from './contacts';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
 import { NativeMap } from './NativeMap';
@@ -9,6 +10,7 @@ import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 export const nativeAdapters: Adapters = {
+  contacts,
   deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
   externalLinks,
   files,

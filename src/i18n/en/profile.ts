@@ -11,9 +11,8 @@ export const profile = {
   unreachableNotice: "You can't follow or message this rider.",
   edit: {
     title: 'Edit profile',
-    addPhoto: 'Add photo',
-    changePhoto: 'Change photo',
-    removePhoto: 'Remove photo',
+    photo: 'Photo',
+    photoHint: 'A photo helps riders spot you at the meeting point.',
   },
   follow: {
     action: 'Follow',

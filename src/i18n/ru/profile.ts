@@ -13,9 +13,8 @@ export const profile = {
   unreachableNotice: 'Написать этому человеку или подписаться на него нельзя.',
   edit: {
     title: 'Изменить профиль',
-    addPhoto: 'Добавить фото',
-    changePhoto: 'Сменить фото',
-    removePhoto: 'Убрать фото',
+    photo: 'Фото',
+    photoHint: 'По фото вас проще узнать на месте сбора.',
   },
   follow: {
     action: 'Подписаться',

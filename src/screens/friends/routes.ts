@@ -1,1 +1,3 @@
-export const friendsScreens = {};
+import { FriendsScreen } from './FriendsScreen';
+
+export const friendsScreens = { Friends: { screen: FriendsScreen, linking: 'friends' } };

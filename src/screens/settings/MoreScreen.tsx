@@ -1,62 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MapIcon from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar } from '../../components/AppBar';
-import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
-import { useConfirm } from '../../components/ConfirmDialog';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Row } from '../../components/Stack';
+import { UserRow } from '../../components/UserRow';
 import { formatPhone } from '../../lib/phones';
-import { useAppDispatch, useCurrentUser } from '../../store/hooks';
-import { signOut } from '../../store/sessionThunks';
+import { useCurrentUser } from '../../store/hooks';
+import { MoreTile } from './MoreTile';
+import { SettingsRow } from './SettingsRow';
+
+const TILES = [{ route: 'Friends', icon: UserPlus }] as const;
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
   const user = useCurrentUser();
-
-  async function confirmSignOut(): Promise<void> {
-    const question = {
-      title: t('settings.signOut.title'),
-      message: t('settings.signOut.message'),
-      confirmLabel: t('settings.signOut.action'),
-      isDestructive: true,
-    };
-    if (await confirm(question)) {
-      await dispatch(signOut());
-    }
-  }
 
   return (
     <Screen>
       <AppBar title={t('common.tabs.More')} />
       <ScrollBody>
         <RowGroup>
-          <ListRow
-            title={user.name}
-            subtitle={formatPhone(user.phone)}
-            leading={<Avatar user={user} size={52} />}
-          />
+          <UserRow user={user} avatarSize={52} subtitle={formatPhone(user.phone)} />
         </RowGroup>
+        <Row isWrapping gap="md">
+          {TILES.map(({ route, icon }) => {
+            return (
+              <MoreTile
+                key={route}
+                icon={icon}
+                title={t(`settings.more.${route}.title`)}
+                subtitle={t(`settings.more.${route}.subtitle`)}
+                onPress={() => navigation.navigate(route)}
+              />
+            );
+          })}
+        </Row>
         <RowGroup>
-          <ListRow
-            title={t('settings.regions')}
-            leading={<IconTile icon={MapIcon} />}
-            onPress={() => navigation.navigate('Regions')}
-          />
-          <ListRow
-            title={t('settings.signOut.action')}
-            leading={<IconTile icon={LogOut} tone="danger" />}
-            trailing={null}
-            onPress={confirmSignOut}
+          <SettingsRow
+            icon={Settings}
+            title={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
           />
         </RowGroup>
       </ScrollBody>

@@ -1,0 +1,6 @@
+import { IsWithinLimit } from '../../lib/validation';
+
+export class EmergencyContactForm {
+  @IsWithinLimit('short')
+  emergencyContact = '';
+}
