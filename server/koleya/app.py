@@ -1,12 +1,15 @@
+import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import socketio
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp
 
 from koleya.adapters import Adapters
+from koleya.chats.routers.socket_events import register_socket_events
 from koleya.core.body_limit import BodyLimitMiddleware
 from koleya.core.errors import ErrorBody, register_error_handlers
 from koleya.core.resources import Resources
@@ -23,7 +26,9 @@ def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         # Excludes start-up objects from garbage collection, which shortens its pauses.
         gc.freeze()
+        listener = asyncio.create_task(resources.socket_hub.listen_for_disconnections())
         yield
+        listener.cancel()
         await resources.close()
 
     api = FastAPI(
@@ -47,4 +52,7 @@ def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> ASGIApp:
-    return create_api(settings, adapters)
+    api = create_api(settings, adapters)
+    register_socket_events(api.state.resources)
+    app: ASGIApp = socketio.ASGIApp(api.state.resources.socket_hub.server, api)
+    return app

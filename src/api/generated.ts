@@ -16,6 +16,7 @@ export const addTagTypes = [
   "market",
   "lookup",
   "auth",
+  "devices",
   "regions",
 ] as const;
 const injectedRtkApi = api
@@ -1093,6 +1094,19 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["auth"],
       }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/me/devices` }),
+        providesTags: ["devices"],
+      }),
+      revokeDevice: build.mutation<RevokeDeviceApiResponse, RevokeDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/devices/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["devices"],
+        },
+      ),
       listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
         query: () => ({ url: `/regions` }),
         providesTags: ["regions"],
@@ -1678,6 +1692,13 @@ export type RefreshTokensApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListDevicesApiResponse =
+  /** status 200 Successful Response */ PageSignedInDevice;
+export type ListDevicesApiArg = void;
+export type RevokeDeviceApiResponse = unknown;
+export type RevokeDeviceApiArg = {
+  id: string;
+};
 export type ListRegionsApiResponse =
   /** status 200 Successful Response */ PageRegion;
 export type ListRegionsApiArg = void;
@@ -2552,6 +2573,17 @@ export type TokenPair = {
 export type RefreshRequest = {
   refreshToken: string;
 };
+export type SignedInDevice = {
+  id: string;
+  name: string;
+  createdAt: string;
+  refreshedAt: string;
+  isCurrent: boolean;
+};
+export type PageSignedInDevice = {
+  items: SignedInDevice[];
+  nextCursor: string | null;
+};
 export type Region = {
   id: string;
   name: string;
@@ -2673,5 +2705,7 @@ export const {
   useGetVerificationQuery,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useListDevicesQuery,
+  useRevokeDeviceMutation,
   useListRegionsQuery,
 } = injectedRtkApi;

@@ -7,8 +7,11 @@ from sqlalchemy import bindparam, delete, func, select, update
 from koleya.auth.models import Device
 from koleya.auth.schemas import TokenPair
 from koleya.auth.tokens import REFRESH_TOKEN_LIFETIME, create_token_pair, decode_token
+from koleya.core.database import Row, fetch_rows
 from koleya.core.errors import UnauthorizedError
 from koleya.core.models import get_utc_now
+from koleya.core.pagination import MAXIMUM_PAGE_SIZE
+from koleya.core.realtime import disconnect_user
 from koleya.core.resources import Resources, Session
 from koleya.users.models import User
 
@@ -68,4 +71,19 @@ async def refresh_tokens(session: Session, refresh_token: str) -> TokenPair:
 
 
 async def revoke_device(session: Session, user_id: UUID, device_id: UUID) -> None:
-    await session.execute(delete(Device).where(Device.id == device_id, Device.user_id == user_id))
+    revoked_id = await session.scalar(
+        delete(Device).where(Device.id == device_id, Device.user_id == user_id).returning(Device.id)
+    )
+    if revoked_id is not None:
+        disconnect_user(session, user_id, revoked_id)
+
+
+async def list_devices(session: Session, viewer: Viewer) -> list[Row]:
+    is_current = (Device.id == viewer.device_id).label("is_current")
+    statement = (
+        select(Device.id, Device.name, Device.created_at, Device.refreshed_at, is_current)
+        .where(Device.user_id == viewer.id, Device.expires_at > func.now())
+        .order_by(is_current.desc(), Device.refreshed_at.desc())
+        .limit(MAXIMUM_PAGE_SIZE)
+    )
+    return await fetch_rows(session, statement)

@@ -37,3 +37,11 @@ class RefreshRequest(ApiModel):
 class TokenPair(ApiModel):
     access_token: str
     refresh_token: str
+
+
+class SignedInDevice(ApiModel):
+    id: UUID
+    name: str
+    created_at: datetime
+    refreshed_at: datetime
+    is_current: bool

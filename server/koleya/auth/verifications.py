@@ -12,6 +12,7 @@ from koleya.auth.tokens import create_token_pair
 from koleya.core.errors import ForbiddenError, NotFoundError, RateLimitError
 from koleya.core.models import get_utc_now
 from koleya.core.resources import Session
+from koleya.notifications.service import NotificationKind, notify_users
 from koleya.users.schemas import Me
 from koleya.users.service import get_or_create_user
 
@@ -101,5 +102,14 @@ async def read_verification(session: Session, verification_id: UUID) -> Verifica
         device = await create_device(session, user.id, verification.device_name)
         verification.device_id = device.id
         verification.readable_until = get_utc_now() + REPEATED_READ_TIMEOUT
+        is_new_account = user.created_at >= verification.created_at
+        if not is_new_account:
+            await notify_users(
+                session,
+                [user.id],
+                NotificationKind.NEW_SIGN_IN,
+                subject_id=device.id,
+                subject_title=device.name,
+            )
     tokens = create_token_pair(session.resources.settings, verification.device_id)
     return VerificationResult(**fields, **tokens.model_dump(), user=Me.model_validate(user))

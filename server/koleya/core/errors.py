@@ -1,6 +1,7 @@
 import logging
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
+from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -73,6 +74,16 @@ class UnavailableError(ApiError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
 
 
+def create_validation_error_body(errors: Sequence[Any], *, location_start: int = 0) -> ErrorBody:
+    """Name each field by the part of its Pydantic `loc` that begins at `location_start`."""
+    issues = {".".join(map(str, item["loc"][location_start:])) or "body": item for item in errors}
+    return ErrorBody(
+        code="validation_failed",
+        message="; ".join(f"{name}: {issue['msg']}" for name, issue in issues.items()),
+        fields={name: issue["type"] for name, issue in issues.items()},
+    )
+
+
 def create_error_response(
     status_code: int, body: ErrorBody, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
@@ -87,12 +98,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
         # The first element of `loc` is the request part, such as "body" or "query".
-        issues = {".".join(map(str, item["loc"][1:])) or "body": item for item in error.errors()}
-        body = ErrorBody(
-            code="validation_failed",
-            message="; ".join(f"{name}: {issue['msg']}" for name, issue in issues.items()),
-            fields={name: issue["type"] for name, issue in issues.items()},
-        )
+        body = create_validation_error_body(error.errors(), location_start=1)
         return create_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, body)
 
     @app.exception_handler(HTTPException)

@@ -34,14 +34,16 @@ class SocketHub:
     """
 
     def __init__(self, settings: Settings) -> None:
-        self._manager = AsyncRedisManager(
-            settings.redis_url, channel=f"{settings.redis_key_prefix}socketio"
-        )
+        # redis-py has its own scheme for a Unix socket.
+        redis_url = settings.redis_url.replace("redis+unix://", "unix://")
+        self._manager = AsyncRedisManager(redis_url, channel=f"{settings.redis_key_prefix}socketio")
         self.server = AsyncServer(
             async_mode="asgi",
             client_manager=self._manager,
             # Long polling would need sticky routing between processes.
             transports=["websocket"],
+            # Handles the events of one socket in the order in which they were sent.
+            async_handlers=False,
             max_http_buffer_size=MAXIMUM_EVENT_BYTES,
             cors_allowed_origins=lambda origin, environ: is_origin_allowed(
                 settings.public_url, origin, environ
@@ -49,7 +51,7 @@ class SocketHub:
         )
         # python-socketio disconnects across processes by sid only, so rooms need a channel.
         self._disconnect_channel = f"{settings.redis_key_prefix}disconnect"
-        self._redis = Redis.from_url(settings.redis_url, decode_responses=True)
+        self._redis = Redis.from_url(redis_url, decode_responses=True)
 
     async def emit_event(self, event: str, payload: dict[str, Any], rooms: list[str]) -> None:
         # An empty list of rooms would broadcast to every socket.
