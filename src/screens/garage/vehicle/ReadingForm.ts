@@ -1,0 +1,6 @@
+import { IsReading } from '../readingInput';
+
+export class ReadingForm {
+  @IsReading()
+  reading = '';
+}
