@@ -31,7 +31,7 @@ async def get_readiness(session: ReadSession) -> Health:
     try:
         async with asyncio.timeout(READINESS_TIMEOUT_SECONDS):
             await session.execute(select(1))
-            async with Redis.from_url(session.resources.settings.redis_url) as redis:
+            async with Redis.from_url(session.resources.settings.redis_client_url) as redis:
                 await redis.ping()
     except RedisError as error:
         raise UnavailableError("service_unavailable", "Redis is unavailable") from error

@@ -44,7 +44,7 @@ class Resources:
         # Reads skip BEGIN and ROLLBACK, which would discard psycopg's prepared statements.
         self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.redis = Redis.from_url(
-            settings.redis_url,
+            settings.redis_client_url,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         )

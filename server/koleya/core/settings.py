@@ -33,3 +33,8 @@ class Settings(DatabaseSettings):
     def redis_key_prefix(self) -> str:
         """Separates installations that share a Redis server, such as dev and test."""
         return f"{make_url(self.database_url).database}:"
+
+    @property
+    def redis_client_url(self) -> str:
+        """`redis_url` for redis-py, which has its own scheme for a Unix socket."""
+        return self.redis_url.replace("redis+unix://", "unix://")

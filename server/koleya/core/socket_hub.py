@@ -34,8 +34,7 @@ class SocketHub:
     """
 
     def __init__(self, settings: Settings) -> None:
-        # redis-py has its own scheme for a Unix socket.
-        redis_url = settings.redis_url.replace("redis+unix://", "unix://")
+        redis_url = settings.redis_client_url
         self._manager = AsyncRedisManager(redis_url, channel=f"{settings.redis_key_prefix}socketio")
         self.server = AsyncServer(
             async_mode="asgi",
