@@ -12,6 +12,7 @@ export const addTagTypes = [
   "tracks",
   "places",
   "moderation",
+  "account",
   "stories",
   "market",
   "lookup",
@@ -932,9 +933,24 @@ const injectedRtkApi = api
           invalidatesTags: ["moderation"],
         },
       ),
+      getMyStatistics: build.query<
+        GetMyStatisticsApiResponse,
+        GetMyStatisticsApiArg
+      >({
+        query: () => ({ url: `/me/statistics` }),
+        providesTags: ["account", "trips", "clubs"],
+      }),
+      exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
+        query: () => ({ url: `/me/export` }),
+        providesTags: ["account"],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["users"],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["account"],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({
@@ -949,6 +965,7 @@ const injectedRtkApi = api
           "chats",
           "clubs",
           "market",
+          "messages",
           "notifications",
           "places",
           "tracks",
@@ -1037,6 +1054,7 @@ const injectedRtkApi = api
           "chats",
           "clubs",
           "market",
+          "messages",
           "notifications",
           "places",
           "tracks",
@@ -1054,6 +1072,7 @@ const injectedRtkApi = api
           "chats",
           "clubs",
           "market",
+          "messages",
           "notifications",
           "places",
           "tracks",
@@ -1626,8 +1645,16 @@ export type CreateReportApiResponse =
 export type CreateReportApiArg = {
   reportCreate: ReportCreate;
 };
+export type GetMyStatisticsApiResponse =
+  /** status 200 Successful Response */ AccountStatistics;
+export type GetMyStatisticsApiArg = void;
+export type ExportMyDataApiResponse =
+  /** status 200 Successful Response */ AccountExport;
+export type ExportMyDataApiArg = void;
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   meUpdate: MeUpdate;
@@ -2490,6 +2517,20 @@ export type ReportCreate = {
   reason: ReportReason;
   comment?: string;
 };
+export type AccountStatistics = {
+  /** Published and completed trips, joined or guided */
+  tripCount: number;
+  clubCount: number;
+};
+export type AccountExport = {
+  exportedAt: string;
+  /** The user's rows by table */
+  records: {
+    [key: string]: {
+      [key: string]: any;
+    }[];
+  };
+};
 export type Me = {
   id: string;
   name: string;
@@ -2690,7 +2731,10 @@ export const {
   useSavePlaceReviewMutation,
   useDeletePlaceReviewMutation,
   useCreateReportMutation,
+  useGetMyStatisticsQuery,
+  useExportMyDataQuery,
   useGetMeQuery,
+  useDeleteMeMutation,
   useUpdateMeMutation,
   useListFollowedUsersQuery,
   useListFollowersQuery,

@@ -31,6 +31,7 @@ USER_CONTENT_TAGS: list[str | Enum] = [
     "chats",
     "clubs",
     "market",
+    "messages",
     "notifications",
     "places",
     "tracks",

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.builders.media import list_referenced_urls, upload_photo
-from tests.builders.users import KAMCHATKA_ID
+from tests.builders.users import KAMCHATKA_ID, KARELIA_ID
 
 
 async def test_update_me_saves_regions_without_duplicates(rider):
@@ -44,3 +44,9 @@ async def test_update_me_releases_avatar_when_null(rider, resources):
 async def test_update_me_refuses_upload_of_another_user(rider, guide):
     response = await rider.patch("/me", json={"avatarUrl": await upload_photo(guide)})
     assert response.json()["code"] == "photo_not_found"
+
+
+async def test_update_me_replaces_region_chats(rider):
+    await rider.patch("/me", json={"regionIds": [KARELIA_ID]})
+    await rider.patch("/me", json={"regionIds": [KAMCHATKA_ID]})
+    assert await rider.list_ids("/chats") == [KAMCHATKA_ID]

@@ -3,6 +3,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.builders.notifications import list_notification_kinds
+
 
 async def get_profile(viewer, user):
     return (await viewer.get(f"/users/{user.id}")).raise_for_status().json()
@@ -92,3 +94,21 @@ async def test_list_followed_users_pages_newest_first(rider, sign_up):
     remaining_items = await rider.list_items("/me/following", cursor=first_page["nextCursor"])
     listed_ids = [item["id"] for item in first_page["items"] + remaining_items]
     assert listed_ids == [user.id for user in reversed(users)]
+
+
+async def test_follow_user_notifies_once_when_toggled(rider, guide):
+    for method in ("PUT", "PUT", "DELETE", "PUT"):
+        await rider.request(method, f"/users/{guide.id}/follow")
+    assert await list_notification_kinds(guide) == ["new_follower"]
+
+
+async def test_block_user_invalidates_cache_tag_of_every_content_list(api):
+    paths = api.openapi()["paths"]
+    block_tags = set(paths["/users/{id}/block"]["put"]["tags"])
+    reads = [operations["get"] for operations in paths.values() if "get" in operations]
+    stale_lists = {
+        read["operationId"]
+        for read in reads
+        if "Page_" in str(read["responses"]) and block_tags.isdisjoint(read["tags"])
+    }
+    assert stale_lists == {"list_devices", "list_regions"}

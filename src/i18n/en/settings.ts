@@ -52,7 +52,7 @@ export const settings = {
       "Deletion starts at once and can't be undone. You can sign up again with the same number.",
     erased: {
       title: 'Erased',
-      text: 'Your profile, phone number, photos, messages, stories, comments, listings, garage and checklist.',
+      text: 'Your profile, phone number, photos, messages, stories, comments, listings, proposed places, garage and checklist.',
     },
     released: {
       title: 'Cancelled or handed over',
@@ -60,7 +60,7 @@ export const settings = {
     },
     anonymous: {
       title: 'Kept without your name',
-      text: 'Your reviews, completed trips, and approved routes and places.',
+      text: 'Your reviews, completed trips and approved routes.',
     },
     action: 'Delete my account',
     signIn: 'Sign in to delete',

@@ -1,0 +1,43 @@
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from koleya.auth.models import PhoneVerification
+from koleya.chats.messages import delete_user_messages
+from koleya.clubs.account_deletion import remove_user_from_clubs
+from koleya.core.realtime import disconnect_user
+from koleya.core.resources import Session
+from koleya.media.service import delete_user_media
+from koleya.notifications.models import Notification, NotificationKind
+from koleya.places.service import delete_proposed_places
+from koleya.tracks.service import delete_unapproved_tracks
+from koleya.trips.cleanup import cancel_club_trips, remove_user_from_trips
+from koleya.users.models import User
+
+
+async def delete_caused_notifications(session: Session, user_id: UUID) -> None:
+    """They quote the user's name or text. Participants must still learn of a cancellation."""
+    await session.execute(
+        delete(Notification).where(
+            Notification.actor_id == user_id, Notification.kind != NotificationKind.TRIP_CANCELLED
+        )
+    )
+
+
+async def delete_account(session: Session, user_id: UUID) -> None:
+    """Erase the user. Foreign keys delete or anonymize the rows that need no step here."""
+    # The lock blocks every insert that refers to the user, so no row escapes the steps below.
+    user = await session.get(User, user_id, with_for_update=True)
+    if user is None:
+        return
+    # Clubs are locked before trips, as everywhere else.
+    await remove_user_from_clubs(session, user_id, detach_trips=cancel_club_trips)
+    await remove_user_from_trips(session, user_id)
+    await delete_unapproved_tracks(session, user_id)
+    await delete_proposed_places(session, user_id)
+    await delete_user_messages(session, user_id)
+    await delete_caused_notifications(session, user_id)
+    await delete_user_media(session, user_id)
+    await session.execute(delete(PhoneVerification).where(PhoneVerification.phone == user.phone))
+    await session.execute(delete(User).where(User.id == user_id))
+    disconnect_user(session, user_id)
