@@ -4,6 +4,7 @@ from PIL import Image
 
 from dev.demo.context import DemoContext
 from dev.drawing.landscapes import SCENES, draw_landscape
+from dev.drawing.products import add_vehicle
 from koleya.media.images import encode_photo
 from koleya.media.service import create_media
 from koleya.users.models import User
@@ -17,9 +18,18 @@ async def store_demo_image(context: DemoContext, owner: User, image: Image.Image
 
 
 async def create_demo_photo(
-    context: DemoContext, owner: User, seed: str | int, scene: str | None = None
+    context: DemoContext,
+    owner: User,
+    seed: str | int,
+    scene: str | None = None,
+    vehicle: str | None = None,
 ) -> str:
-    """Upload a 1000 × 750 landscape and return its URL. `scene` is a key of `SCENES`."""
+    """Upload a 1000 × 750 landscape and return its URL.
+
+    `scene` is a key of `SCENES`, and `vehicle` one of `PRODUCTS`.
+    """
     random = Random(seed)
     image = draw_landscape(random, scene or random.choice(list(SCENES)))
+    if vehicle:
+        add_vehicle(image, vehicle)
     return await store_demo_image(context, owner, image)

@@ -1,7 +1,7 @@
 """Demo landscapes in the palettes of the app's covers."""
 
 import json
-from math import sin, tau
+from math import pi, sin, tau
 from pathlib import Path
 from random import Random
 
@@ -15,10 +15,11 @@ SPRUCE_OUTLINE = [(0, -1), (0.2, -0.55), (0.11, -0.55), (0.3, 0)]
 def draw_ridge(
     draw: ImageDraw.ImageDraw, random: Random, color: str, level: float, amplitude: float
 ) -> None:
-    waves = [(random.uniform(0.8, 1.4) * n, random.uniform(0, tau), 1 / n) for n in (1, 2, 5)]
+    waves = [(random.uniform(1.3, 2.1) * n, random.uniform(0, tau), 1 / n) for n in (1, 2, 4)]
     points = []
     for x in range(0, WIDTH + 1, 10):
-        offset = sum(size * sin(x / WIDTH * tau * rate + phase) for rate, phase, size in waves)
+        # The absolute value turns each zero crossing into a sharp peak.
+        offset = sum(size * abs(sin(x / WIDTH * pi * rate + phase)) for rate, phase, size in waves)
         points.append((x, HEIGHT * (level + amplitude * offset)))
     draw.polygon([(0, HEIGHT), *points, (WIDTH, HEIGHT)], color)
 
@@ -45,18 +46,19 @@ def draw_ruts(draw: ImageDraw.ImageDraw, random: Random, color: str) -> None:
 def draw_landscape(random: Random, scene_name: str) -> Image.Image:
     scene = SCENES[scene_name]
     far, middle, near, _, ground, trees, ruts = scene["layers"]
-    gradient = ImageOps.colorize(Image.linear_gradient("L"), *scene["sky"], whitepoint=160)
+    zenith, horizon = scene["sky"]
+    gradient = ImageOps.colorize(Image.linear_gradient("L"), zenith, horizon, whitepoint=160)
     image = gradient.resize((WIDTH, HEIGHT), Image.Resampling.NEAREST)
     draw = ImageDraw.Draw(image)
     sun_center = (WIDTH * random.uniform(0.2, 0.8), HEIGHT * random.uniform(0.27, 0.4))
     draw.circle(sun_center, 170, scene["sun"]["fill"])
-    draw_ridge(draw, random, far["fill"], 0.5, 0.05)
-    draw_ridge(draw, random, middle["fill"], 0.6, 0.04)
-    draw_ridge(draw, random, near["fill"], 0.7, 0.02)
+    draw_ridge(draw, random, far["fill"], 0.35, 0.13)
+    draw_ridge(draw, random, middle["fill"], 0.5, 0.09)
+    draw_ridge(draw, random, near["fill"], 0.66, 0.035)
     for _ in range(26):
         x, y = random.uniform(0, WIDTH), HEIGHT * random.uniform(0.74, 0.79)
         draw_spruce(draw, middle["fill"], x, y, random.uniform(70, 130))
-    draw_ridge(draw, random, ground["fill"], 0.81, 0.012)
+    draw_ridge(draw, random, ground["fill"], 0.78, 0.025)
     draw_ruts(draw, random, ruts["stroke"])
     for _ in range(9):
         x = WIDTH * random.uniform(-0.24, 0.24) % WIDTH

@@ -55,7 +55,9 @@ STORY_COLUMNS = (
 
 def select_story_keys(before_time_name: str) -> Select[UUID, datetime]:
     """Select the newest visible stories that precede the cursor."""
-    cursor = tuple_(bindparam(before_time_name, type_=TIMESTAMP), bindparam("before_id", type_=Uuid))
+    cursor = tuple_(
+        bindparam(before_time_name, type_=TIMESTAMP), bindparam("before_id", type_=Uuid)
+    )
     return (
         select(Story.id, Story.created_at)
         .where(tuple_(Story.created_at, Story.id) < cursor, access.IS_VISIBLE)

@@ -7,24 +7,41 @@ from koleya.auth.dependencies import CurrentViewer
 from koleya.core.database import Row, build_json_object
 from koleya.core.dependencies import ReadSession, WriteSession
 from koleya.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit, Page, PageContent
+from koleya.core.schemas import ApiModel
 from koleya.stories import comments, service
 from koleya.stories.models import Story
 from koleya.stories.queries import StoryQueries
 from koleya.stories.schemas import CommentCreate, StoryComment, StoryContent, StoryCreate
 from koleya.trips import access as trip_access
+from koleya.trips.badges import GuideBadge, select_guide_badge
 from koleya.trips.models import Trip
 from koleya.trips.queries import get_visible_trip_row
 
 router = APIRouter()
 
+
+class StoryTrip(ApiModel):
+    id: UUID
+    title: str
+
+
+class StoryView(StoryContent):
+    """A story, with the fields that come from the trips domain."""
+
+    # Null unless the viewer may see the trip.
+    trip: StoryTrip | None
+    author_badge: GuideBadge | None
+
+
 queries = StoryQueries(
     select(build_json_object(id=Trip.id, title=Trip.title))
     .where(Trip.id == Story.trip_id, trip_access.IS_VISIBLE)
     .label("trip"),
+    select_guide_badge(Story.author_id).label("author_badge"),
 )
 
 
-@router.get("/stories", response_model=Page[StoryContent], tags=["stories"])
+@router.get("/stories", response_model=Page[StoryView], tags=["stories"])
 async def list_stories(
     viewer: CurrentViewer,
     session: ReadSession,
@@ -34,7 +51,7 @@ async def list_stories(
     return await queries.list_feed(session, viewer.id, cursor=cursor, limit=limit)
 
 
-@router.post("/stories", status_code=201, response_model=StoryContent, tags=["stories"])
+@router.post("/stories", status_code=201, response_model=StoryView, tags=["stories"])
 async def create_story(viewer: CurrentViewer, session: WriteSession, body: StoryCreate) -> Row:
     if body.trip_id is not None:
         await get_visible_trip_row(session, viewer.id, body.trip_id)
@@ -42,7 +59,7 @@ async def create_story(viewer: CurrentViewer, session: WriteSession, body: Story
     return await queries.get_story(session, viewer.id, story.id)
 
 
-@router.get("/stories/{id}", response_model=StoryContent, tags=["stories"])
+@router.get("/stories/{id}", response_model=StoryView, tags=["stories"])
 async def get_story(viewer: CurrentViewer, session: ReadSession, id: UUID) -> Row:
     return await queries.get_story(session, viewer.id, id)
 

@@ -15,18 +15,12 @@ class StoryCreate(ApiModel):
     trip_id: UUID | None = None
 
 
-class StoryTrip(ApiModel):
-    id: UUID
-    title: str
-
-
 class StoryContent(ApiModel):
     id: UUID
     author_id: UUID
     author: UserSummary
     photo_urls: list[str]
     caption: str
-    trip: StoryTrip | None = Field(description="Null unless the viewer may see the trip")
     like_count: int
     comment_count: int
     is_liked: bool

@@ -95,3 +95,10 @@ async def test_delete_story_succeeds_when_repeated(rider):
 async def test_delete_story_returns_403_for_another_user(rider, guide):
     story = await create_story(guide)
     assert (await rider.delete(f"/stories/{story['id']}")).status_code == 403
+
+
+async def test_list_stories_shows_badge_of_guide_only(rider, guide):
+    await create_trip(guide)
+    await create_story(guide)
+    await create_story(rider)
+    assert [story["authorBadge"] for story in await rider.list_items("/stories")] == [None, "guide"]
