@@ -5,16 +5,16 @@ export const addTagTypes = [
   "chats",
   "clubs",
   "health",
+  "stories",
   "messages",
   "unread",
+  "market",
   "notifications",
   "garage",
   "tracks",
   "places",
   "moderation",
   "account",
-  "stories",
-  "market",
   "lookup",
   "auth",
   "devices",
@@ -338,6 +338,82 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      listStories: build.query<ListStoriesApiResponse, ListStoriesApiArg>({
+        query: (queryArg) => ({
+          url: `/stories`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["stories"],
+      }),
+      createStory: build.mutation<CreateStoryApiResponse, CreateStoryApiArg>({
+        query: (queryArg) => ({
+          url: `/stories`,
+          method: "POST",
+          body: queryArg.storyCreate,
+        }),
+        invalidatesTags: ["stories"],
+      }),
+      getStory: build.query<GetStoryApiResponse, GetStoryApiArg>({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["stories"],
+      }),
+      deleteStory: build.mutation<DeleteStoryApiResponse, DeleteStoryApiArg>({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["stories"],
+      }),
+      likeStory: build.mutation<LikeStoryApiResponse, LikeStoryApiArg>({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}/like`,
+          method: "PUT",
+        }),
+        invalidatesTags: [],
+      }),
+      unlikeStory: build.mutation<UnlikeStoryApiResponse, UnlikeStoryApiArg>({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}/like`,
+          method: "DELETE",
+        }),
+        invalidatesTags: [],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["stories"],
+      }),
+      createComment: build.mutation<
+        CreateCommentApiResponse,
+        CreateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stories/${encodeURIComponent(String(queryArg.id))}/comments`,
+          method: "POST",
+          body: queryArg.commentCreate,
+        }),
+        invalidatesTags: ["stories"],
+      }),
+      deleteComment: build.mutation<
+        DeleteCommentApiResponse,
+        DeleteCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["stories"],
+      }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
           url: `/chats/${encodeURIComponent(String(queryArg.id))}/messages`,
@@ -416,6 +492,72 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["chats"],
+      }),
+      listListings: build.query<ListListingsApiResponse, ListListingsApiArg>({
+        query: (queryArg) => ({
+          url: `/listings`,
+          params: {
+            query: queryArg.query,
+            city: queryArg.city,
+            category: queryArg.category,
+            minPrice: queryArg.minPrice,
+            maxPrice: queryArg.maxPrice,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["market"],
+      }),
+      createListing: build.mutation<
+        CreateListingApiResponse,
+        CreateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings`,
+          method: "POST",
+          body: queryArg.listingCreate,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      listMyListings: build.query<
+        ListMyListingsApiResponse,
+        ListMyListingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/listings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["market"],
+      }),
+      getListing: build.query<GetListingApiResponse, GetListingApiArg>({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["market"],
+      }),
+      updateListing: build.mutation<
+        UpdateListingApiResponse,
+        UpdateListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.listingUpdate,
+        }),
+        invalidatesTags: ["market"],
+      }),
+      deleteListing: build.mutation<
+        DeleteListingApiResponse,
+        DeleteListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["market"],
       }),
       listClubs: build.query<ListClubsApiResponse, ListClubsApiArg>({
         query: (queryArg) => ({
@@ -1313,6 +1455,51 @@ export type ListRegionGuidesApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type ListStoriesApiResponse =
+  /** status 200 Successful Response */ PageStoryView;
+export type ListStoriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateStoryApiResponse =
+  /** status 201 Successful Response */ StoryView;
+export type CreateStoryApiArg = {
+  storyCreate: StoryCreate;
+};
+export type GetStoryApiResponse =
+  /** status 200 Successful Response */ StoryView;
+export type GetStoryApiArg = {
+  id: string;
+};
+export type DeleteStoryApiResponse = unknown;
+export type DeleteStoryApiArg = {
+  id: string;
+};
+export type LikeStoryApiResponse = unknown;
+export type LikeStoryApiArg = {
+  id: string;
+};
+export type UnlikeStoryApiResponse = unknown;
+export type UnlikeStoryApiArg = {
+  id: string;
+};
+export type ListCommentsApiResponse =
+  /** status 200 Successful Response */ PageStoryComment;
+export type ListCommentsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateCommentApiResponse =
+  /** status 201 Successful Response */ StoryComment;
+export type CreateCommentApiArg = {
+  id: string;
+  commentCreate: CommentCreate;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  id: string;
+};
 export type ListMessagesApiResponse =
   /** status 200 Successful Response */ PageChatMessage;
 export type ListMessagesApiArg = {
@@ -1356,6 +1543,43 @@ export type MuteChatApiArg = {
 };
 export type UnmuteChatApiResponse = unknown;
 export type UnmuteChatApiArg = {
+  id: string;
+};
+export type ListListingsApiResponse =
+  /** status 200 Successful Response */ PageListingSummary;
+export type ListListingsApiArg = {
+  query?: string;
+  city?: string;
+  category?: ListingCategory | null;
+  minPrice?: number | null;
+  maxPrice?: number | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateListingApiResponse =
+  /** status 201 Successful Response */ ListingDetail;
+export type CreateListingApiArg = {
+  listingCreate: ListingCreate;
+};
+export type ListMyListingsApiResponse =
+  /** status 200 Successful Response */ PageListingSummary;
+export type ListMyListingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetListingApiResponse =
+  /** status 200 Successful Response */ ListingDetail;
+export type GetListingApiArg = {
+  id: string;
+};
+export type UpdateListingApiResponse =
+  /** status 200 Successful Response */ ListingDetail;
+export type UpdateListingApiArg = {
+  id: string;
+  listingUpdate: ListingUpdate;
+};
+export type DeleteListingApiResponse = unknown;
+export type DeleteListingApiArg = {
   id: string;
 };
 export type ListClubsApiResponse =
@@ -2002,6 +2226,56 @@ export type PageRankedGuide = {
 export type Health = {
   status: "ok";
 };
+export type StoryTrip = {
+  id: string;
+  title: string;
+};
+export type StoryView = {
+  id: string;
+  authorId: string;
+  author: UserSummary;
+  photoUrls: string[];
+  caption: string;
+  likeCount: number;
+  commentCount: number;
+  isLiked: boolean;
+  isAuthorFollowed: boolean;
+  canDelete: boolean;
+  createdAt: string;
+  trip: StoryTrip | null;
+  authorBadge: GuideBadge | null;
+};
+export type PageStoryView = {
+  items: StoryView[];
+  nextCursor: string | null;
+};
+export type StoryCreate = {
+  id?: string;
+  photoUrls: string[];
+  caption?: string;
+  tripId?: string | null;
+};
+export type StoryComment = {
+  id: string;
+  storyId: string;
+  parentId: string | null;
+  author: UserSummary;
+  /** Null when the parent is deleted or hidden */
+  parentAuthorName: string | null;
+  depth: number;
+  text: string;
+  canDelete: boolean;
+  createdAt: string;
+};
+export type PageStoryComment = {
+  items: StoryComment[];
+  nextCursor: string | null;
+};
+export type CommentCreate = {
+  id?: string;
+  parentId?: string | null;
+  text: string;
+};
 export type SystemEvent =
   | "dates_changed"
   | "time_changed"
@@ -2070,6 +2344,57 @@ export type DirectChatCreate = {
 };
 export type ReadPosition = {
   sequence: number;
+};
+export type ListingCategory = "vehicle" | "parts" | "tyres" | "tuning";
+export type ListingStatus = "active" | "sold";
+export type ListingSummary = {
+  id: string;
+  sellerId: string;
+  category: ListingCategory;
+  title: string;
+  price: number;
+  city: string;
+  photoUrls: string[];
+  status: ListingStatus;
+  createdAt: string;
+};
+export type PageListingSummary = {
+  items: ListingSummary[];
+  nextCursor: string | null;
+};
+export type ListingDetail = {
+  id: string;
+  sellerId: string;
+  category: ListingCategory;
+  title: string;
+  price: number;
+  city: string;
+  photoUrls: string[];
+  status: ListingStatus;
+  createdAt: string;
+  description: string;
+  seller: UserSummary;
+  canEdit: boolean;
+};
+export type ListingCreate = {
+  id?: string;
+  category: ListingCategory;
+  title: string;
+  description?: string;
+  /** Minor units */
+  price: number;
+  city: string;
+  photoUrls?: string[];
+};
+export type ListingUpdate = {
+  category?: ListingCategory;
+  title?: string;
+  description?: string;
+  /** Minor units */
+  price?: number;
+  city?: string;
+  photoUrls?: string[];
+  status?: ListingStatus;
 };
 export type MembershipStatus = "pending" | "member" | "rejected" | "banned";
 export type ClubRole = "owner" | "admin" | "member";
@@ -2668,6 +2993,15 @@ export const {
   useGetGuideProfileQuery,
   useListRegionGuidesQuery,
   useGetHealthQuery,
+  useListStoriesQuery,
+  useCreateStoryMutation,
+  useGetStoryQuery,
+  useDeleteStoryMutation,
+  useLikeStoryMutation,
+  useUnlikeStoryMutation,
+  useListCommentsQuery,
+  useCreateCommentMutation,
+  useDeleteCommentMutation,
   useListMessagesQuery,
   useDeleteMessageMutation,
   useListChatsQuery,
@@ -2677,6 +3011,12 @@ export const {
   useMarkChatReadMutation,
   useMuteChatMutation,
   useUnmuteChatMutation,
+  useListListingsQuery,
+  useCreateListingMutation,
+  useListMyListingsQuery,
+  useGetListingQuery,
+  useUpdateListingMutation,
+  useDeleteListingMutation,
   useListClubsQuery,
   useCreateClubMutation,
   useGetClubQuery,

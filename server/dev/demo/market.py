@@ -60,7 +60,7 @@ LISTINGS = [
         910_000,
         "Murmansk",
         "Expedition 900, 2019",
-        "6 200 km, new sliders and belt this autumn. Kept in a heated garage. Come and try it on the lake.",
+        "6 200 km, new sliders and belt this autumn. Kept in a heated garage. Try it on the lake.",
     ),
     DemoListing(
         "light_bar",

@@ -13,9 +13,10 @@ from koleya.stories.models import Story
 from koleya.stories.queries import StoryQueries
 from koleya.stories.schemas import CommentCreate, StoryComment, StoryContent, StoryCreate
 from koleya.trips import access as trip_access
-from koleya.trips.badges import GuideBadge, select_guide_badge
+from koleya.trips.badges import select_guide_badge
 from koleya.trips.models import Trip
 from koleya.trips.queries import get_visible_trip_row
+from koleya.trips.schemas import GuideBadge
 
 router = APIRouter()
 
