@@ -22,7 +22,6 @@ class Place(Approvable, Base):
     __tablename__ = "places"
     __table_args__ = (
         Index("ix_places_directory", "rating", "id", postgresql_where=text("status = 'approved'")),
-        Index(None, "lat", "lng"),
         create_pending_index("places"),
         create_search_index("places"),
     )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, or_, select, true, tuple_
+from sqlalchemy import bindparam, case, select, tuple_
 
 from koleya.core.database import VIEWER_ID, Row, fetch_row, fetch_rows
 from koleya.core.errors import NotFoundError
@@ -9,19 +9,17 @@ from koleya.core.pagination import PageContent, Paginator
 from koleya.core.resources import Session
 from koleya.core.search import match_search_query
 from koleya.places import access
-from koleya.places.models import Place, PlaceReview
-from koleya.places.schemas import PlaceFilter, PlaceListParameters
+from koleya.places.models import Place, PlaceCategory, PlaceReview
 from koleya.users.models import User
 from koleya.users.queries import select_user_summary
 
 MAXIMUM_MARKER_COUNT = 20_000
 
-BEST_FIRST = (Place.rating.desc(), Place.id.desc())
-SELECT_MARKERS = select(Place.id, Place.category, Place.name, Place.lat, Place.lng)
+SELECT_MARKERS = select(
+    Place.id, Place.category, Place.name, Place.lat, Place.lng, Place.hours, Place.rating
+).order_by(Place.rating.desc(), Place.id.desc())
 SELECT_SUMMARIES = SELECT_MARKERS.add_columns(
     Place.address,
-    Place.hours,
-    Place.rating,
     Place.review_count,
     Place.status,
     Place.rejection_reason,
@@ -52,38 +50,35 @@ PLACE_PAGINATOR = Paginator(tuple[float, UUID], lambda row: (row["rating"], row[
 REVIEW_PAGINATOR = Paginator(tuple[datetime, UUID], lambda row: (row["created_at"], row["id"]))
 
 
-def match_filter(place_filter: PlaceFilter) -> ColumnElement[bool]:
-    return and_(
-        match_search_query(Place.search_text, place_filter.query),
-        Place.category == place_filter.category if place_filter.category else true(),
+async def list_markers(session: Session, query: str) -> list[Row]:
+    statement = SELECT_MARKERS.where(
+        access.IS_APPROVED, match_search_query(Place.search_text, query)
     )
-
-
-def match_bounds(bounds: PlaceListParameters) -> ColumnElement[bool]:
-    combine = and_ if bounds.west <= bounds.east else or_
-    return and_(
-        Place.lat.between(bounds.south, bounds.north),
-        combine(Place.lng >= bounds.west, Place.lng <= bounds.east),
-    )
-
-
-async def list_markers(session: Session, place_filter: PlaceFilter) -> list[Row]:
-    statement = SELECT_MARKERS.where(access.IS_APPROVED, match_filter(place_filter))
-    return await fetch_rows(session, statement.order_by(*BEST_FIRST).limit(MAXIMUM_MARKER_COUNT))
+    return await fetch_rows(session, statement.limit(MAXIMUM_MARKER_COUNT))
 
 
 async def list_places(
-    session: Session, viewer_id: UUID, parameters: PlaceListParameters
+    session: Session,
+    viewer_id: UUID,
+    *,
+    is_own: bool,
+    query: str,
+    category: PlaceCategory | None,
+    cursor: str | None,
+    limit: int,
 ) -> PageContent:
-    scope = Place.proposed_by == VIEWER_ID if parameters.scope == "mine" else access.IS_APPROVED
-    statement = SELECT_SUMMARIES.where(scope, match_filter(parameters), match_bounds(parameters))
-    if parameters.cursor:
+    statement = SELECT_SUMMARIES.where(
+        Place.proposed_by == VIEWER_ID if is_own else access.IS_APPROVED,
+        match_search_query(Place.search_text, query),
+    )
+    if category:
+        statement = statement.where(Place.category == category)
+    if cursor:
         statement = statement.where(
-            tuple_(Place.rating, Place.id) < PLACE_PAGINATOR.decode_cursor(parameters.cursor)
+            tuple_(Place.rating, Place.id) < PLACE_PAGINATOR.decode_cursor(cursor)
         )
-    statement = statement.order_by(*BEST_FIRST).limit(parameters.limit + 1)
-    rows = await fetch_rows(session, statement, viewer_id=viewer_id)
-    return PLACE_PAGINATOR.create_page(rows, parameters.limit)
+    rows = await fetch_rows(session, statement.limit(limit + 1), viewer_id=viewer_id)
+    return PLACE_PAGINATOR.create_page(rows, limit)
 
 
 async def get_visible_place_row(session: Session, viewer_id: UUID, place_id: UUID) -> Row:

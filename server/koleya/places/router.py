@@ -1,20 +1,20 @@
 from contextlib import suppress
-from typing import Annotated
+from typing import Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from koleya.auth.dependencies import CurrentViewer
 from koleya.core.database import Row
 from koleya.core.dependencies import ReadSession, WriteSession
 from koleya.core.errors import NotFoundError
 from koleya.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit, Page, PageContent
+from koleya.core.search import SearchQuery
 from koleya.places import queries, reviews, service
+from koleya.places.models import PlaceCategory
 from koleya.places.schemas import (
     PlaceCreate,
     PlaceDetail,
-    PlaceFilter,
-    PlaceListParameters,
     PlaceMarker,
     PlaceReviewDetail,
     PlaceReviewWrite,
@@ -27,17 +27,31 @@ router = APIRouter(prefix="/places", tags=["places"])
 
 @router.get("", response_model=Page[PlaceSummary])
 async def list_places(
-    viewer: CurrentViewer, session: ReadSession, parameters: Annotated[PlaceListParameters, Query()]
+    viewer: CurrentViewer,
+    session: ReadSession,
+    scope: Literal["directory", "mine"] = "directory",
+    query: SearchQuery = "",
+    category: PlaceCategory | None = None,
+    cursor: Cursor = None,
+    limit: Limit = DEFAULT_PAGE_SIZE,
 ) -> PageContent:
-    return await queries.list_places(session, viewer.id, parameters)
+    return await queries.list_places(
+        session,
+        viewer.id,
+        is_own=scope == "mine",
+        query=query,
+        category=category,
+        cursor=cursor,
+        limit=limit,
+    )
 
 
 @router.get("/markers", response_model=list[PlaceMarker])
 async def list_place_markers(
-    _: CurrentViewer, session: ReadSession, place_filter: Annotated[PlaceFilter, Query()]
+    _: CurrentViewer, session: ReadSession, query: SearchQuery = ""
 ) -> list[Row]:
     """Every matching place at once, so that the app clusters them without a request per pan."""
-    return await queries.list_markers(session, place_filter)
+    return await queries.list_markers(session, query)
 
 
 @router.post("", status_code=201, response_model=PlaceDetail)
@@ -66,7 +80,7 @@ async def delete_place(viewer: CurrentViewer, session: WriteSession, id: UUID) -
         await service.delete_place(session, await service.lock_own_place(session, viewer.id, id))
 
 
-@router.get("/{id}/reviews", response_model=Page[PlaceReviewDetail], tags=["users"])
+@router.get("/{id}/reviews", response_model=Page[PlaceReviewDetail])
 async def list_place_reviews(
     viewer: CurrentViewer,
     session: ReadSession,

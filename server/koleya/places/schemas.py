@@ -1,10 +1,9 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from koleya.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit
 from koleya.core.phones import Phone
 from koleya.core.schemas import (
     ApiModel,
@@ -51,33 +50,18 @@ class PlaceUpdate(PatchModel):
     photo_urls: Omittable[PhotoUrls] = None
 
 
-class PlaceFilter(ApiModel):
-    query: ShortText = ""
-    category: PlaceCategory | None = None
-
-
-class PlaceListParameters(PlaceFilter):
-    scope: Literal["directory", "mine"] = "directory"
-    south: Latitude = -90
-    north: Latitude = 90
-    west: Longitude = Field(-180, description="Greater than `east` across the antimeridian")
-    east: Longitude = 180
-    cursor: Cursor = None
-    limit: Limit = DEFAULT_PAGE_SIZE
-
-
 class PlaceMarker(ApiModel):
     id: UUID
     category: PlaceCategory
     name: str
     lat: float
     lng: float
+    hours: str
+    rating: float = Field(description="0 with no review")
 
 
 class PlaceSummary(PlaceMarker):
     address: str
-    hours: str
-    rating: float = Field(description="0 with no review")
     review_count: int
     status: ApprovalStatus
     rejection_reason: str

@@ -6,6 +6,7 @@ from koleya.core.database import insert_once
 from koleya.core.errors import ForbiddenError, NotFoundError
 from koleya.core.resources import Session
 from koleya.media.service import clear_media_references, set_media_references
+from koleya.notifications.service import delete_notifications
 from koleya.places import access
 from koleya.places.models import Place
 from koleya.places.schemas import PlaceCreate, PlaceUpdate
@@ -68,6 +69,7 @@ async def reject_place(session: Session, place: Place, reason: str) -> None:
 
 async def delete_place(session: Session, place: Place) -> None:
     await clear_media_references(session, MEDIA_SUBJECT_TYPE, [place.id])
+    await delete_notifications(session, place.id)
     await session.delete(place)
     await session.flush()
 

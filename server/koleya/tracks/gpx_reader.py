@@ -5,7 +5,7 @@ from array import array
 from collections.abc import Mapping
 from enum import StrEnum
 from io import BufferedIOBase
-from typing import IO
+from typing import IO, Any
 
 from lxml import etree
 
@@ -190,7 +190,9 @@ def convert_syntax_error(error: etree.XMLSyntaxError, has_root: bool, is_cut_off
 def read_gpx(file: IO[bytes] | BufferedIOBase) -> Gpx:
     """Raise `GpxError` unless `file` is GPX with a segment or route of two or more points."""
     collector = GpxCollector()
-    parser = etree.XMLParser(target=collector, resolve_entities=False, no_network=True)
+    # lxml's type stubs require every optional callback of a target.
+    target: Any = collector
+    parser = etree.XMLParser(target=target, resolve_entities=False, no_network=True)
     is_cut_off = False
     tail = b""
     try:

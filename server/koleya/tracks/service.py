@@ -7,6 +7,7 @@ from sqlalchemy import select
 from koleya.core.database import insert_once
 from koleya.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from koleya.core.resources import Session
+from koleya.notifications.service import delete_notifications
 from koleya.regions.service import get_region
 from koleya.tracks import access
 from koleya.tracks.gpx_reader import GpxError
@@ -63,6 +64,7 @@ async def reject_track(session: Session, track: Track, reason: str) -> None:
 
 
 async def delete_track(session: Session, track: Track) -> None:
+    await delete_notifications(session, track.id)
     await session.delete(track)
     await session.flush()
 

@@ -20,6 +20,7 @@ import { Icon } from '../Icon';
 import { ModalScreen } from '../ModalScreen';
 import { Row } from '../Stack';
 import { Text } from '../Text';
+import { DEFAULT_CENTER } from './camera';
 import { MapPin } from './MapPin';
 
 const REGION_SPAN_DEGREES = 1.5;
@@ -37,7 +38,7 @@ interface LocationFieldProps extends FieldProps {
   value: GeoPoint | null;
   onChange: (point: GeoPoint) => void;
   /** Where the map opens while there is no value, such as the region's centre. */
-  defaultCenter: GeoPoint;
+  defaultCenter?: GeoPoint;
   /** Another way to find the point, shown above the map. It calls `closePicker` when done. */
   renderSearch?: (closePicker: () => void) => ReactNode;
 }
@@ -46,7 +47,7 @@ interface LocationFieldProps extends FieldProps {
 export function LocationField({
   value,
   onChange,
-  defaultCenter,
+  defaultCenter = DEFAULT_CENTER,
   renderSearch,
   ...fieldProps
 }: LocationFieldProps): ReactElement {

@@ -8,6 +8,9 @@ import {
   unwrapLongitude,
 } from '../../lib/geo';
 
+/** Moscow. */
+export const DEFAULT_CENTER: GeoPoint = { lat: 55.76, lng: 37.62 };
+
 const MINIMUM_ZOOM = 2;
 const MAXIMUM_ZOOM = 18;
 const BOUNDS_PADDING_FACTOR = 1.3;
