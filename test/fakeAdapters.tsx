@@ -43,6 +43,7 @@ export function createFakeAdapters(): Adapters {
   return {
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
     deviceName: 'Test phone',
+    documents: { pickDocument: jest.fn(async () => null) },
     externalLinks: {
       openWebPage: jest.fn(async () => {}),
       callPhone: jest.fn(async () => {}),

@@ -2,6 +2,7 @@ import { type ComponentType, createContext } from 'react';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { Contacts } from './contacts';
+import type { Documents } from './documents';
 import type { ExternalLinks } from './externalLinks';
 import type { Files } from './files';
 import type { FocusScopeProps } from './focusScope';
@@ -18,6 +19,7 @@ export interface Adapters {
   contacts: Contacts | null;
   /** Names this device in the account's list of signed-in devices. */
   deviceName: string;
+  documents: Documents;
   externalLinks: ExternalLinks;
   files: Files;
   /** Only a browser needs it. */

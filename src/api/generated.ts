@@ -974,13 +974,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/places`,
           params: {
+            scope: queryArg.scope,
             query: queryArg.query,
             category: queryArg.category,
-            scope: queryArg.scope,
-            south: queryArg.south,
-            north: queryArg.north,
-            west: queryArg.west,
-            east: queryArg.east,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -1005,7 +1001,6 @@ const injectedRtkApi = api
           url: `/places/markers`,
           params: {
             query: queryArg.query,
-            category: queryArg.category,
           },
         }),
         providesTags: ["places"],
@@ -1042,7 +1037,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["places", "users"],
+        providesTags: ["places"],
       }),
       savePlaceReview: build.mutation<
         SavePlaceReviewApiResponse,
@@ -1810,14 +1805,9 @@ export type DownloadTrackApiArg = {
 export type ListPlacesApiResponse =
   /** status 200 Successful Response */ PagePlaceSummary;
 export type ListPlacesApiArg = {
+  scope?: "directory" | "mine";
   query?: string;
   category?: PlaceCategory | null;
-  scope?: "directory" | "mine";
-  south?: number;
-  north?: number;
-  /** Greater than `east` across the antimeridian */
-  west?: number;
-  east?: number;
   cursor?: string | null;
   limit?: number;
 };
@@ -1830,7 +1820,6 @@ export type ListPlaceMarkersApiResponse =
   /** status 200 Successful Response */ PlaceMarker[];
 export type ListPlaceMarkersApiArg = {
   query?: string;
-  category?: PlaceCategory | null;
 };
 export type GetPlaceApiResponse =
   /** status 200 Successful Response */ PlaceDetail;
@@ -2740,10 +2729,10 @@ export type PlaceSummary = {
   name: string;
   lat: number;
   lng: number;
-  address: string;
   hours: string;
   /** 0 with no review */
   rating: number;
+  address: string;
   reviewCount: number;
   status: ApprovalStatus;
   rejectionReason: string;
@@ -2765,10 +2754,10 @@ export type PlaceDetail = {
   name: string;
   lat: number;
   lng: number;
-  address: string;
   hours: string;
   /** 0 with no review */
   rating: number;
+  address: string;
   reviewCount: number;
   status: ApprovalStatus;
   rejectionReason: string;
@@ -2797,6 +2786,9 @@ export type PlaceMarker = {
   name: string;
   lat: number;
   lng: number;
+  hours: string;
+  /** 0 with no review */
+  rating: number;
 };
 export type PlaceUpdate = {
   category?: PlaceCategory;

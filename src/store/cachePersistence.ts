@@ -9,7 +9,8 @@ import { persistSlice } from './persistence';
 // Android cannot read a row above 2 MB, and a Cyrillic character takes two bytes.
 const MAXIMUM_CACHE_CHARACTERS = 700_000;
 // A verification result holds tokens, which belong in the keychain only.
-const UNPERSISTED_ENDPOINTS = ['getVerification'];
+// The markers of the whole place directory would displace every other response.
+const UNPERSISTED_ENDPOINTS = ['listPlaceMarkers', 'getVerification'];
 
 interface CacheEntry {
   endpointName: string;

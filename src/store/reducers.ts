@@ -2,6 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
 import type { api } from '../api/generated';
 import { createCacheReducer } from './cachePersistence';
+import { downloadedTracksSlice, type DownloadedTracksState } from './downloadedTracks';
 import { garageOutboxSlice, type GarageOutboxState } from './garage/outbox';
 import { garageSnapshotSlice, type GarageSnapshotState } from './garage/snapshot';
 import { garageSyncSlice, type GarageSyncState } from './garage/syncStatus';
@@ -12,6 +13,7 @@ import { settingsSlice, type SettingsState } from './settings';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
+  downloadedTracks: DownloadedTracksState;
   garageOutbox: GarageOutboxState;
   garageSnapshot: GarageSnapshotState;
   garageSync: GarageSyncState;
@@ -23,6 +25,7 @@ export interface RootState {
 export function createRootReducer(): Reducer<RootState> {
   return combineReducers({
     api: createCacheReducer(),
+    downloadedTracks: persistSlice('downloadedTracks', downloadedTracksSlice.reducer),
     garageOutbox: persistOutbox('garageOutbox', garageOutboxSlice.reducer),
     garageSnapshot: persistSlice('garageSnapshot', garageSnapshotSlice.reducer),
     garageSync: garageSyncSlice.reducer,

@@ -1,6 +1,7 @@
 import type { Adapters } from '../../src/adapters/adapters';
 import { BrowserMap } from './BrowserMap';
 import { contacts } from './contacts';
+import { documents } from './documents';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
 import { FocusScope } from './FocusScope';
@@ -12,6 +13,7 @@ export const browserAdapters: Adapters = {
   clearLocation: () => window.history.replaceState(null, '', '/'),
   contacts,
   deviceName: 'Web',
+  documents,
   externalLinks,
   files,
   FocusScope,

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { Adapters } from '../adapters';
 import { contacts } from './contacts';
+import { documents } from './documents';
 import { externalLinks } from './externalLinks';
 import { files } from './files';
 import { NativeMap } from './NativeMap';
@@ -12,6 +13,7 @@ import { tokenStorage } from './tokenStorage';
 export const nativeAdapters: Adapters = {
   contacts,
   deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+  documents,
   externalLinks,
   files,
   MapView: NativeMap,

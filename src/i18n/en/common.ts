@@ -45,6 +45,14 @@ export const common = {
     coordinates: 'Coordinates',
     usePoint: 'Use this point',
   },
+  approval: {
+    pending: 'In review',
+    approved: 'Published',
+    rejected: 'Rejected',
+    pendingNotice: 'In review. It becomes public once a moderator approves it.',
+    rejectedNotice: 'Rejected by a moderator: {{reason}}',
+    editNotice: 'Saving changes hides this until a moderator approves it again.',
+  },
   offlineNotice: 'No connection. Showing the saved copy.',
   offline: { title: 'No connection', message: 'This will load as soon as you have a signal.' },
   failed: {
