@@ -13,7 +13,6 @@
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         android:maxSdkVersion="29"
         tools:node="replace" />
-    <!-- CAMERA is not declared: the system camera app takes photos without it. -->
 
     <!-- The share sheet lists the apps that open an exported track or calendar event. -->
     <queries>
