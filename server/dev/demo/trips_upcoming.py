@@ -2,6 +2,8 @@ from dataclasses import dataclass, field
 from datetime import time
 from typing import Any
 
+from dev.demo.context import get_demo_id
+
 
 @dataclass(frozen=True)
 class DemoTrip:
@@ -53,6 +55,19 @@ UPCOMING_TRIPS = {
             "difficulty": 4,
             "visibility": "link",
             **KAMENNOGORSK,
+        },
+    ),
+    "winch": DemoTrip(
+        "club_admin", "leningrad", 12, 1, "guide rider",
+        {
+            "title": "Winch practice day",
+            "description": "Anchors, snatch blocks and hand signals, then lunch by the fire.",
+            "destination": "The club's training ground",
+            "vehicle_types": ["atv", "suv"],
+            "difficulty": 2,
+            "visibility": "club",
+            "club_id": get_demo_id("club:forest"),
+            **PRIOZERSK,
         },
     ),
     "vuoksa": DemoTrip(

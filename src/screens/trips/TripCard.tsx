@@ -8,14 +8,16 @@ import type { TripSummary } from '../../api/generated';
 import { useRegions } from '../../api/useRegions';
 import { Avatar } from '../../components/Avatar';
 import { Card, Divider } from '../../components/Card';
-import { chooseLandscape, Landscape } from '../../components/Landscape';
+import { Cover } from '../../components/photos/Cover';
 import { Row, Stack } from '../../components/Stack';
+import { Rating } from '../../components/Stars';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { VehicleTypeIcons } from '../../components/VehicleTypeIcons';
 import { formatDateRange } from '../../lib/dates';
 import { spacing } from '../../theme/tokens';
 import { DifficultyBars } from './DifficultyBars';
+import { GuideBadge } from './GuideBadge';
 import { getDifficultyName, getPriceText, getSeatsText } from './tripText';
 import { VisibilityBadge } from './VisibilityBadge';
 
@@ -26,11 +28,11 @@ export const TripCard = memo(function TripCard({ trip }: { trip: TripSummary }):
   return (
     <Card onPress={() => navigation.navigate('Trip', { tripId: trip.id })}>
       <View style={styles.cover}>
-        <Landscape {...chooseLandscape(trip.id, trip.startDate)} />
+        <Cover url={trip.coverUrl} id={trip.id} date={trip.startDate} />
         <Row isSpread style={styles.coverTags}>
           <VisibilityBadge visibility={trip.visibility} isOnCover />
           {trip.isJoined ? (
-            <Tag label={t('trips.going')} icon={Check} tone="solid" />
+            <Tag label={t('trips.states.going')} icon={Check} tone="solid" />
           ) : (
             <Tag
               label={getSeatsText(t, trip.seatsLeft)}
@@ -67,7 +69,12 @@ export const TripCard = memo(function TripCard({ trip }: { trip: TripSummary }):
           <Text variant="control" numberOfLines={1} style={styles.shrinking}>
             {trip.guide?.name ?? t('common.deletedUser')}
           </Text>
-          <Tag label={t('trips.badges.guide')} />
+          <GuideBadge badge={trip.guideBadge} />
+          {trip.guideRating !== null && (
+            <View style={styles.rating}>
+              <Rating value={trip.guideRating} />
+            </View>
+          )}
         </Row>
       </Stack>
     </Card>
@@ -80,4 +87,5 @@ const styles = StyleSheet.create({
   body: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   shrinking: { flexShrink: 1 },
   guide: { marginTop: 2 },
+  rating: { marginLeft: 'auto' },
 });

@@ -21,3 +21,7 @@ export function getPriceText(t: TFunction, price: number): string {
 export function getSeatsText(t: TFunction, seatsLeft: number): string {
   return seatsLeft === 0 ? t('trips.full') : t('trips.seatsLeft', { count: seatsLeft });
 }
+
+export function formatTemperature(degrees: number): string {
+  return `${degrees > 0 ? '+' : ''}${degrees}°`.replace('-', '−');
+}

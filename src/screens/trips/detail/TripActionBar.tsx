@@ -1,90 +1,115 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  api,
   type TripDetail,
   useJoinTripMutation,
+  useJoinTripWaitlistMutation,
   useLeaveTripMutation,
+  useLeaveTripWaitlistMutation,
+  useUpdateTripMutation,
 } from '../../../api/generated';
-import { BottomBar } from '../../../components/BottomBar';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
-import { useAppDispatch } from '../../../store/hooks';
 import { getPriceText, getSeatsText } from '../tripText';
+import { useStoreTrip } from './tripCache';
 
+/** The price, the seats and the viewer's main action. */
 export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
+  const action = useMainAction(trip);
+  return (
+    <Row isSpread>
+      <View style={styles.price}>
+        <Text variant="cardTitle">{getPriceText(t, trip.price)}</Text>
+        <Text variant="metadata">
+          {trip.status === 'published'
+            ? getSeatsText(t, trip.seatsLeft)
+            : t(`trips.states.${trip.status}`)}
+        </Text>
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </Row>
+  );
+}
+
+function useMainAction(trip: TripDetail): ButtonProps | undefined {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const toast = useToast();
   const confirm = useConfirm();
-  const [joinTrip, { isLoading: isJoining }] = useJoinTripMutation();
-  const [leaveTrip, { isLoading: isLeaving }] = useLeaveTripMutation();
+  const storeTrip = useStoreTrip();
+  const [updateTrip] = useUpdateTripMutation();
+  const [joinTrip] = useJoinTripMutation();
+  const [leaveTrip] = useLeaveTripMutation();
+  const [joinWaitlist] = useJoinTripWaitlistMutation();
+  const [leaveWaitlist] = useLeaveTripWaitlistMutation();
+  const [isLoading, setIsLoading] = useState(false);
   const { id } = trip;
 
-  async function submitJoin(): Promise<void> {
-    const joinedTrip = await joinTrip({ id, joinRequest: {} }).unwrap();
-    // Shows the seat without waiting for the refetch.
-    dispatch(api.util.updateQueryData('getTrip', { id }, () => joinedTrip));
+  async function sendRequest(request: Promise<unknown>): Promise<void> {
+    setIsLoading(true);
+    await request.catch(toast.showError);
+    setIsLoading(false);
   }
 
-  async function confirmLeave(): Promise<void> {
-    const question = {
-      title: t('trips.card.leaveTitle'),
-      message: t('trips.card.leaveMessage'),
-      confirmLabel: t('trips.card.leave'),
-      isDestructive: true,
-    };
-    if (await confirm(question)) {
-      await leaveTrip({ id }).unwrap();
-    }
+  function createJoinAction(
+    label: string,
+    join: typeof joinTrip | typeof joinWaitlist,
+  ): ButtonProps {
+    const onPress = (): unknown =>
+      sendRequest(join({ id, joinRequest: {} }).unwrap().then(storeTrip));
+    return { label, isLoading, onPress };
   }
 
-  function getAction(): ButtonProps | undefined {
-    if (trip.canEdit) {
-      return {
-        label: t('common.edit'),
-        variant: 'secondary',
-        onPress: () => navigation.navigate('EditTrip', { tripId: id }),
-      };
+  function createLeaveAction(
+    key: 'leave' | 'leaveWaitlist',
+    leave: typeof leaveTrip | typeof leaveWaitlist,
+  ): ButtonProps {
+    const label = t(`trips.card.${key}.action`);
+    const title = t(`trips.card.${key}.title`);
+    const message = t(`trips.card.${key}.message`);
+    async function confirmLeave(): Promise<void> {
+      if (await confirm({ title, message, confirmLabel: label, isDestructive: true })) {
+        await sendRequest(leave({ id }).unwrap());
+      }
     }
-    if (trip.canLeave) {
-      return {
-        label: t('trips.card.leave'),
-        variant: 'secondary',
-        isLoading: isLeaving,
-        onPress: () => confirmLeave().catch(toast.showError),
-      };
-    }
-    if (trip.canJoin) {
-      const isFull = trip.seatsLeft === 0;
-      return {
-        label: t(isFull ? 'trips.full' : 'trips.card.join'),
-        isDisabled: isFull,
-        isLoading: isJoining,
-        onPress: () => submitJoin().catch(toast.showError),
-      };
+    return { label, variant: 'secondary', isLoading, onPress: confirmLeave };
+  }
+
+  function publishDraft(): void {
+    if (trip.hasStarted) {
+      // The dates may need moving, which the editor explains at the field.
+      navigation.navigate('EditTrip', { tripId: id });
+    } else {
+      const tripUpdate = { status: 'published' } as const;
+      void sendRequest(updateTrip({ id, tripUpdate }).unwrap().then(storeTrip));
     }
   }
 
-  const action = getAction();
-  return (
-    <BottomBar>
-      <Row isSpread>
-        <View style={styles.price}>
-          <Text variant="cardTitle">{getPriceText(t, trip.price)}</Text>
-          <Text variant="metadata">{getSeatsText(t, trip.seatsLeft)}</Text>
-        </View>
-        {action && <Button {...action} style={styles.action} />}
-      </Row>
-    </BottomBar>
-  );
+  if (trip.status === 'draft') {
+    return { label: t('trips.editor.publish'), isLoading, onPress: publishDraft };
+  }
+  if (trip.canEdit) {
+    const onPress = (): void => navigation.navigate('EditTrip', { tripId: id });
+    return { label: t('common.edit'), variant: 'secondary', onPress };
+  }
+  if (trip.canLeave) {
+    return createLeaveAction('leave', leaveTrip);
+  }
+  if (trip.isWaitlisted) {
+    return createLeaveAction('leaveWaitlist', leaveWaitlist);
+  }
+  if (trip.canJoin) {
+    return trip.seatsLeft > 0
+      ? createJoinAction(t('trips.card.join'), joinTrip)
+      : createJoinAction(t('trips.card.joinWaitlist'), joinWaitlist);
+  }
 }
 
 const styles = StyleSheet.create({ price: { flexShrink: 1 }, action: { minWidth: 140 } });

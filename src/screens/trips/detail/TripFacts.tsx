@@ -1,6 +1,7 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -47,6 +48,7 @@ export function TripLogistics({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const { externalLinks } = useAdapters();
+  const { club } = trip;
   const meetPoint = { lat: trip.meetLat, lng: trip.meetLng };
   return (
     <RowGroup>
@@ -82,6 +84,13 @@ export function TripLogistics({ trip }: { trip: TripDetail }): ReactElement {
           title={trip.lodging}
           titleLines={0}
           subtitle={t('trips.card.lodging')}
+        />
+      )}
+      {club && (
+        <ListRow
+          leading={<IconTile icon={Users} />}
+          title={club.name}
+          subtitle={t('trips.card.membersOnly')}
         />
       )}
     </RowGroup>

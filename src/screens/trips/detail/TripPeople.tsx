@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { TripDetail } from '../../../api/generated';
-import { Avatar } from '../../../components/Avatar';
 import { RowGroup } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Tag } from '../../../components/Tag';
+import { Row } from '../../../components/Stack';
+import { Rating } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
+import { UserRow } from '../../../components/UserRow';
+import { spacing } from '../../../theme/tokens';
+import { GuideBadge } from '../GuideBadge';
 
 export function TripPeople({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
+  const { guide, participants, waitlistCount } = trip;
   return (
     <>
       <RowGroup>
-        <ListRow
-          leading={<Avatar user={trip.guide} />}
-          title={trip.guide?.name ?? t('common.deletedUser')}
-          trailing={<Tag label={t('trips.badges.guide')} />}
-        />
+        <UserRow user={guide}>
+          <Row style={styles.badges}>
+            <GuideBadge badge={trip.guideBadge} />
+            {trip.guideRating !== null && <Rating value={trip.guideRating} />}
+          </Row>
+        </UserRow>
       </RowGroup>
       {trip.description !== '' && (
         <>
@@ -28,20 +33,21 @@ export function TripPeople({ trip }: { trip: TripDetail }): ReactElement {
           </Text>
         </>
       )}
-      <SectionHeader title={t('trips.card.participants', { count: trip.participants.length })} />
-      {trip.participants.length === 0 ? (
+      <SectionHeader title={t('trips.card.participants', { count: participants.length })} />
+      {participants.length === 0 ? (
         <Text color="textSecondary">{t('trips.card.noParticipants')}</Text>
       ) : (
         <RowGroup>
-          {trip.participants.map(participant => (
-            <ListRow
-              key={participant.id}
-              leading={<Avatar user={participant} size={36} />}
-              title={participant.name}
-            />
+          {participants.map(participant => (
+            <UserRow key={participant.id} user={participant} avatarSize={36} />
           ))}
         </RowGroup>
+      )}
+      {waitlistCount > 0 && (
+        <Text variant="metadata">{t('trips.card.waitlistCount', { count: waitlistCount })}</Text>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ badges: { marginTop: spacing.xs } });

@@ -2,10 +2,10 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetTripQuery } from '../../../api/generated';
+import { type TripDetail, useGetTripQuery } from '../../../api/generated';
 import { useRegions } from '../../../api/useRegions';
-import { DetailHero } from '../../../components/DetailHero';
-import { chooseLandscape, Landscape } from '../../../components/Landscape';
+import { BottomBar } from '../../../components/BottomBar';
+import { FormBody } from '../../../components/forms/FormBody';
 import { OfflineNotice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Stack } from '../../../components/Stack';
@@ -13,41 +13,73 @@ import { QueryScreen } from '../../../components/states/QueryScreen';
 import { Text } from '../../../components/Text';
 import { Title } from '../../../components/Title';
 import { formatDateRange } from '../../../lib/dates';
-import { VisibilityBadge } from '../VisibilityBadge';
+import { ReviewCard } from '../reviews/ReviewCard';
+import { TripReviewsPreview } from '../reviews/ReviewPreviews';
+import { GuideTools } from './GuideTools';
+import { MySeat } from './MySeat';
 import { TripActionBar } from './TripActionBar';
+import { useRedeemedInvite } from './tripCache';
 import { TripLogistics, TripStats } from './TripFacts';
+import { TripForecast } from './TripForecast';
+import { TripHero } from './TripHero';
+import { TripNotice } from './TripNotice';
 import { TripPeople } from './TripPeople';
 
-export function TripScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
+export function TripScreen({
+  route,
+}: StaticScreenProps<{ tripId: string; inviteToken?: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getRegionName } = useRegions();
-  const query = useGetTripQuery({ id: route.params.tripId });
+  const { tripId, inviteToken } = route.params;
+  const query = useGetTripQuery({ id: tripId, inviteToken });
+  useRedeemedInvite(inviteToken && !query.isFetching ? query.currentData : undefined);
   return (
     <QueryScreen query={query} title={t('trips.trip')} onBack={navigation.goBack}>
-      {trip => (
-        <>
-          <ScrollBody onRefresh={query.refetch}>
-            <DetailHero
-              onBack={navigation.goBack}
-              tags={<VisibilityBadge visibility={trip.visibility} isOnCover />}
-            >
-              <Landscape {...chooseLandscape(trip.id, trip.startDate)} />
-            </DetailHero>
-            <OfflineNotice />
-            <Stack gap="xs">
-              <Text variant="overline">
-                {formatDateRange(trip.startDate, trip.endDate)} · {getRegionName(trip.regionId)}
-              </Text>
-              <Title>{trip.title}</Title>
-            </Stack>
-            <TripStats trip={trip} />
-            <TripLogistics trip={trip} />
-            <TripPeople trip={trip} />
-          </ScrollBody>
-          <TripActionBar trip={trip} />
-        </>
-      )}
+      {trip =>
+        // The review forms need a body that keeps their fields above the keyboard.
+        trip.reviewableTargets.length > 0 ? (
+          <FormBody footer={<TripActionBar trip={trip} />}>
+            <TripSections trip={trip} />
+          </FormBody>
+        ) : (
+          <>
+            <ScrollBody onRefresh={query.refetch}>
+              <TripSections trip={trip} />
+            </ScrollBody>
+            <BottomBar>
+              <TripActionBar trip={trip} />
+            </BottomBar>
+          </>
+        )
+      }
     </QueryScreen>
+  );
+}
+
+function TripSections({ trip }: { trip: TripDetail }): ReactElement {
+  const { getRegionName } = useRegions();
+  const isAhead = trip.canEdit || trip.status === 'published';
+  return (
+    <Stack>
+      <TripHero trip={trip} />
+      <OfflineNotice />
+      <Stack gap="xs">
+        <Text variant="overline">
+          {formatDateRange(trip.startDate, trip.endDate)} · {getRegionName(trip.regionId)}
+        </Text>
+        <Title>{trip.title}</Title>
+      </Stack>
+      <TripNotice trip={trip} />
+      {trip.reviewableTargets.map(target => (
+        <ReviewCard key={target} trip={trip} target={target} />
+      ))}
+      <TripStats trip={trip} />
+      {isAhead && !trip.hasEnded && <TripForecast tripId={trip.id} />}
+      <TripLogistics trip={trip} />
+      {trip.isGuide && <GuideTools trip={trip} />}
+      {trip.canLeave && <MySeat trip={trip} />}
+      <TripPeople trip={trip} />
+      {trip.status === 'completed' && <TripReviewsPreview tripId={trip.id} />}
+    </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { toApiError } from '../../../api/errors';
 import { AppBar } from '../../../components/AppBar';
 import { Button } from '../../../components/Button';
 import { FormBody } from '../../../components/forms/FormBody';
+import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
@@ -16,21 +17,35 @@ import { TripFormFields } from './TripFormFields';
 
 const REQUIRED_FIELDS = ['title', 'startDate', 'meetPoint', 'vehicleTypes'] as const;
 
+// The rules that only the server can check.
+const SERVER_ERRORS = [
+  { name: 'startDate', reason: 'past', message: 'trips.validation.startInPast' },
+  {
+    name: 'seats',
+    reason: 'below_participants',
+    message: 'trips.validation.seatsBelowParticipants',
+  },
+  { name: 'clubId', reason: 'not_admin', message: 'trips.validation.notClubAdmin' },
+] as const;
+
+type SavedStatus = 'draft' | 'published';
+
 interface TripEditorProps {
   title: string;
-  submitLabel: string;
+  isPublished?: boolean;
   defaultValues: TripForm;
-  saveTrip: (fields: TripFields) => Promise<unknown>;
+  saveTrip: (fields: TripFields, status: SavedStatus) => Promise<unknown>;
   onSaved: () => void;
 }
 
 export function TripEditor({
   title,
-  submitLabel,
+  isPublished,
   defaultValues,
   saveTrip,
   onSaved,
 }: TripEditorProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const form = useForm<TripForm>({
@@ -38,44 +53,61 @@ export function TripEditor({
     defaultValues,
     mode: 'onTouched',
   });
-  const { isDirty, isValid, isSubmitting } = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
+  const { isDirty, isValid } = form.formState;
+  const [isCoverPending, setIsCoverPending] = useState(false);
+  const [savingStatus, setSavingStatus] = useState<SavedStatus>();
+  const markSaved = useDiscardGuard(isDirty || isCoverPending);
 
-  async function submitTrip(values: TripForm): Promise<void> {
+  async function submitTrip(values: TripForm, status: SavedStatus): Promise<void> {
+    setSavingStatus(status);
     try {
-      await saveTrip(toTripFields(values));
+      await saveTrip(toTripFields(values), status);
       markSaved();
       onSaved();
     } catch (error) {
-      // Only the server can check these two rules.
       const { fields } = toApiError(error);
-      if (fields?.startDate === 'past') {
-        form.setError('startDate', { message: 'trips.validation.startInPast' });
-      }
-      if (fields?.seats === 'below_participants') {
-        form.setError('seats', { message: 'trips.validation.seatsBelowParticipants' });
-      }
+      SERVER_ERRORS.filter(({ name, reason }) => fields?.[name] === reason).forEach(
+        ({ name, message }) => form.setError(name, { message }),
+      );
       toast.showError(error);
+    } finally {
+      setSavingStatus(undefined);
     }
+  }
+
+  function renderButton(status: SavedStatus, label: string): ReactElement {
+    return (
+      <Stack isFlexible>
+        <Button
+          label={label}
+          variant={status === 'draft' ? 'secondary' : 'primary'}
+          isDisabled={!isValid || isCoverPending || (savingStatus ?? status) !== status}
+          isLoading={savingStatus === status}
+          onPress={form.handleSubmit(values => submitTrip(values, status))}
+        />
+      </Stack>
+    );
   }
 
   return (
     <>
-      <AppBar title={title} onBack={navigation.goBack} />
+      <AppBar
+        title={title}
+        subtitle={isPublished ? t('trips.editor.changesNotify') : undefined}
+        onBack={navigation.goBack}
+      />
       <FormBody
         footer={
           <>
             <MissingFields control={form.control} />
-            <Button
-              label={submitLabel}
-              isDisabled={!isValid}
-              isLoading={isSubmitting}
-              onPress={form.handleSubmit(submitTrip)}
-            />
+            <Row>
+              {!isPublished && renderButton('draft', t('trips.editor.saveDraft'))}
+              {renderButton('published', t(isPublished ? 'common.save' : 'trips.editor.publish'))}
+            </Row>
           </>
         }
       >
-        <TripFormFields form={form} />
+        <TripFormFields form={form} onCoverPendingChange={setIsCoverPending} />
       </FormBody>
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import {
+  type TripDetail,
   useCreateTripMutation,
   useGetTripQuery,
   useUpdateTripMutation,
@@ -12,27 +13,31 @@ import { Screen } from '../../../components/Screen';
 import { QueryScreen } from '../../../components/states/QueryScreen';
 import { useCurrentUser } from '../../../store/hooks';
 import { TripEditor } from './TripEditor';
-import { toTripForm, TripForm } from './TripForm';
+import { toDuplicateForm, toTripForm, TripForm } from './TripForm';
 
-export function NewTripScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export function NewTripScreen({
+  route,
+}: StaticScreenProps<{ clubId?: string } | undefined>): ReactElement {
   const { regionIds } = useCurrentUser();
-  const [createTrip] = useCreateTripMutation();
-  // A retry after a lost response sends the same id, so it creates no second trip.
-  const [id] = useState(() => createUuid());
+  const clubId = route.params?.clubId ?? '';
+  const visibility = clubId ? 'club' : 'open';
   return (
     <Screen>
-      <TripEditor
-        title={t('trips.editor.newTitle')}
-        submitLabel={t('trips.editor.publish')}
-        defaultValues={{ ...new TripForm(), regionId: regionIds[0] ?? '' }}
-        saveTrip={fields =>
-          createTrip({ tripCreate: { ...fields, id, status: 'published' } }).unwrap()
-        }
-        onSaved={() => navigation.dispatch(StackActions.replace('Trip', { tripId: id }))}
+      <NewTripEditor
+        defaultValues={{ ...new TripForm(), regionId: regionIds[0] ?? '', visibility, clubId }}
       />
     </Screen>
+  );
+}
+
+export function DuplicateTripScreen({
+  route,
+}: StaticScreenProps<{ tripId: string }>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TripLoader tripId={route.params.tripId} title={t('trips.editor.newTitle')}>
+      {trip => <NewTripEditor defaultValues={toDuplicateForm(trip)} />}
+    </TripLoader>
   );
 }
 
@@ -40,24 +45,53 @@ export function EditTripScreen({ route }: StaticScreenProps<{ tripId: string }>)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const id = route.params.tripId;
-  const query = useGetTripQuery({ id });
   const [updateTrip] = useUpdateTripMutation();
   return (
-    <QueryScreen
-      query={query}
-      title={t('trips.editor.editTitle')}
-      skeleton="rows"
-      onBack={navigation.goBack}
-    >
+    <TripLoader tripId={id} title={t('trips.editor.editTitle')}>
       {trip => (
         <TripEditor
           title={t('trips.editor.editTitle')}
-          submitLabel={t('common.save')}
+          isPublished={trip.status !== 'draft'}
           defaultValues={toTripForm(trip)}
-          saveTrip={tripUpdate => updateTrip({ id, tripUpdate }).unwrap()}
+          saveTrip={(fields, status) => {
+            const tripUpdate = status === 'published' ? { ...fields, status } : fields;
+            return updateTrip({ id, tripUpdate }).unwrap();
+          }}
           onSaved={navigation.goBack}
         />
       )}
+    </TripLoader>
+  );
+}
+
+function NewTripEditor({ defaultValues }: { defaultValues: TripForm }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [createTrip] = useCreateTripMutation();
+  // A retry after a lost response sends the same id, so it creates no second trip.
+  const [id] = useState(() => createUuid());
+  return (
+    <TripEditor
+      title={t('trips.editor.newTitle')}
+      defaultValues={defaultValues}
+      saveTrip={(fields, status) => createTrip({ tripCreate: { ...fields, id, status } }).unwrap()}
+      onSaved={() => navigation.dispatch(StackActions.replace('Trip', { tripId: id }))}
+    />
+  );
+}
+
+interface TripLoaderProps {
+  tripId: string;
+  title: string;
+  children: (trip: TripDetail) => ReactElement;
+}
+
+function TripLoader({ tripId, title, children }: TripLoaderProps): ReactElement {
+  const navigation = useNavigation();
+  const query = useGetTripQuery({ id: tripId });
+  return (
+    <QueryScreen query={query} title={title} skeleton="rows" onBack={navigation.goBack}>
+      {children}
     </QueryScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { ArrayNotEmpty, IsDefined, IsNotEmpty } from 'class-validator';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { TripCreate, TripDetail, VehicleType } from '../../../api/generated';
+import type { TripCreate, TripDetail, TripVisibility, VehicleType } from '../../../api/generated';
 import { type CalendarDate, parseTime } from '../../../lib/dates';
 import type { GeoPoint } from '../../../lib/geo';
 import { formatAmount, parseMoney } from '../../../lib/numbers';
@@ -9,6 +9,9 @@ import { HasLength, IsMoney, IsWithinLimit, Satisfies, withMessage } from '../..
 
 const MAXIMUM_TRIP_DAYS = 60;
 const MAXIMUM_SEATS = 50;
+
+/** Options of `setValue` for a control that has no blur event. */
+export const VALIDATE_AT_ONCE = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
 
 /** The editor's values, as typed. */
 export class TripForm {
@@ -53,6 +56,14 @@ export class TripForm {
 
   difficulty = 3;
 
+  visibility: TripVisibility = 'open';
+
+  @Satisfies<string, TripForm>(
+    (clubId, { visibility }) => visibility !== 'club' || clubId !== '',
+    'trips.validation.club',
+  )
+  clubId = '';
+
   @Satisfies<string>(
     text => /^\s*\d+\s*$/.test(text) && Number(text) >= 1 && Number(text) <= MAXIMUM_SEATS,
     'trips.validation.seats',
@@ -67,6 +78,8 @@ export class TripForm {
 
   @IsWithinLimit('description')
   description = '';
+
+  coverUrls: string[] = [];
 }
 
 export function toTripForm(trip: TripDetail): TripForm {
@@ -85,7 +98,15 @@ export function toTripForm(trip: TripDetail): TripForm {
     price: trip.price ? formatAmount(trip.price) : '',
     lodging: trip.lodging,
     description: trip.description,
+    visibility: trip.visibility,
+    clubId: trip.clubId ?? '',
+    coverUrls: trip.coverUrl ? [trip.coverUrl] : [],
   };
+}
+
+/** The values of a new trip that repeats `trip` on dates yet to be chosen. */
+export function toDuplicateForm(trip: TripDetail): TripForm {
+  return { ...toTripForm(trip), startDate: '', endDate: '' };
 }
 
 export type TripFields = Omit<TripCreate, 'id' | 'status'>;
@@ -96,6 +117,8 @@ export function toTripFields({
   meetTime,
   seats,
   price,
+  clubId,
+  coverUrls,
   ...fields
 }: TripForm): TripFields {
   return {
@@ -105,5 +128,7 @@ export function toTripFields({
     meetTime: parseTime(meetTime),
     seats: Number(seats),
     price: parseMoney(price) ?? 0,
+    clubId: fields.visibility === 'club' ? clubId : null,
+    coverUrl: coverUrls[0] ?? null,
   };
 }

@@ -9,17 +9,23 @@ import { Field } from '../../../components/forms/Field';
 import { RegionField } from '../../../components/forms/RegionField';
 import { FormTextField } from '../../../components/forms/TextField';
 import { LocationField } from '../../../components/map/LocationField';
+import { PhotosField } from '../../../components/photos/PhotosField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Row, Stack } from '../../../components/Stack';
 import { VehicleTypeChips } from '../../../components/VehicleTypeChips';
 import { type CalendarDate, getToday } from '../../../lib/dates';
 import { DIFFICULTIES, getDifficultyDescription } from '../tripText';
-import type { TripForm } from './TripForm';
+import { type TripForm, VALIDATE_AT_ONCE } from './TripForm';
+import { VisibilityFields } from './VisibilityFields';
 
 const MOSCOW = { lat: 55.76, lng: 37.62 };
-const VALIDATE_AT_ONCE = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
 
-export function TripFormFields({ form }: { form: UseFormReturn<TripForm> }): ReactElement {
+interface TripFormFieldsProps {
+  form: UseFormReturn<TripForm>;
+  onCoverPendingChange: (isPending: boolean) => void;
+}
+
+export function TripFormFields({ form, onCoverPendingChange }: TripFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const regionId = useController({ control, name: 'regionId' });
@@ -28,6 +34,7 @@ export function TripFormFields({ form }: { form: UseFormReturn<TripForm> }): Rea
   const meetPoint = useController({ control, name: 'meetPoint' });
   const vehicleTypes = useController({ control, name: 'vehicleTypes' });
   const difficulty = useController({ control, name: 'difficulty' });
+  const coverUrls = useController({ control, name: 'coverUrls' });
   const region = useRegions().findRegion(regionId.field.value);
   const today = getToday(region?.timeZone);
 
@@ -108,6 +115,7 @@ export function TripFormFields({ form }: { form: UseFormReturn<TripForm> }): Rea
           onChange={difficulty.field.onChange}
         />
       </Field>
+      <VisibilityFields form={form} />
       <Row isTopAligned gap="md">
         <Stack isFlexible>
           <FormTextField
@@ -139,6 +147,14 @@ export function TripFormFields({ form }: { form: UseFormReturn<TripForm> }): Rea
         name="description"
         label={t('trips.editor.description')}
         multiline
+      />
+      <PhotosField
+        label={t('trips.editor.cover')}
+        hint={t('trips.editor.coverHint')}
+        maximumCount={1}
+        value={coverUrls.field.value}
+        onChange={coverUrls.field.onChange}
+        onPendingChange={onCoverPendingChange}
       />
     </>
   );

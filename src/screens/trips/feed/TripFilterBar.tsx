@@ -14,12 +14,17 @@ import { DIFFICULTIES, getDifficultyName } from '../tripText';
 export interface TripFilters {
   vehicleTypes: VehicleType[];
   difficulties: number[];
+  isFollowingOnly: boolean;
 }
 
-export const NO_FILTERS: TripFilters = { vehicleTypes: [], difficulties: [] };
+export const NO_FILTERS: TripFilters = {
+  vehicleTypes: [],
+  difficulties: [],
+  isFollowingOnly: false,
+};
 
-export function countFilters({ vehicleTypes, difficulties }: TripFilters): number {
-  return vehicleTypes.length + difficulties.length;
+export function countFilters({ vehicleTypes, difficulties, isFollowingOnly }: TripFilters): number {
+  return vehicleTypes.length + difficulties.length + Number(isFollowingOnly);
 }
 
 interface TripFilterBarProps {
@@ -46,6 +51,11 @@ export function TripFilterBar({ filters, onChange }: TripFilterBarProps): ReactE
           label={count ? t('trips.filters.active', { count }) : t('trips.filters.title')}
           isSelected={count > 0}
           onPress={() => setIsSheetOpen(true)}
+        />
+        <Chip
+          label={t('trips.filters.following')}
+          isSelected={filters.isFollowingOnly}
+          onPress={() => onChange({ ...filters, isFollowingOnly: !filters.isFollowingOnly })}
         />
         {vehicleChips}
       </ChipRow>

@@ -1,47 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedList } from '../../../api/usePagedList';
 import { useRegions } from '../../../api/useRegions';
 import { AppBar } from '../../../components/AppBar';
 import { IconButton } from '../../../components/IconButton';
-import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
-import { EmptyState } from '../../../components/states/EmptyState';
 import { useCurrentUser } from '../../../store/hooks';
-import { TripCard } from '../TripCard';
-import { countFilters, NO_FILTERS, TripFilterBar } from './TripFilterBar';
+import { MyTrips } from './MyTrips';
+import { TripCalendar } from './TripCalendar';
+import { TripFeed } from './TripFeed';
+import { NO_FILTERS, TripFilterBar } from './TripFilterBar';
+
+const VIEWS = ['feed', 'calendar', 'mine'] as const;
 
 export function TripsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { regionIds } = useCurrentUser();
   const { getRegionName } = useRegions();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('feed');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const feed = usePagedList('listTrips', filters);
-  const openEditor = (): void => navigation.navigate('NewTrip');
-
-  const emptyState = countFilters(filters) ? (
-    <EmptyState
-      title={t('trips.empty.filteredTitle')}
-      message={t('trips.empty.filteredMessage')}
-      action={{ label: t('trips.filters.reset'), onPress: () => setFilters(NO_FILTERS) }}
-    />
-  ) : (
-    <EmptyState
-      title={t('trips.empty.title')}
-      message={t('trips.empty.message')}
-      action={{
-        label: t('trips.empty.changeRegions'),
-        onPress: () => navigation.navigate('Regions'),
-      }}
-      secondaryAction={{ label: t('trips.create'), onPress: openEditor }}
-    />
-  );
-
   return (
     <Screen>
       <AppBar
@@ -49,20 +32,31 @@ export function TripsScreen(): ReactElement {
         subtitle={regionIds.map(getRegionName).filter(Boolean).join(' · ')}
       >
         <IconButton
+          icon={Award}
+          label={t('trips.guides.title')}
+          onPress={() => navigation.navigate('TopGuides')}
+        />
+        <IconButton
           icon={Plus}
           variant="primary"
           label={t('trips.editor.newTitle')}
-          onPress={openEditor}
+          onPress={() => navigation.navigate('NewTrip')}
         />
       </AppBar>
       <Stack gap="sm" isFlexible>
-        <TripFilterBar filters={filters} onChange={setFilters} />
-        <PagedList
-          list={feed}
-          layout="cards"
-          renderItem={trip => <TripCard trip={trip} />}
-          emptyState={emptyState}
-        />
+        <Stack hasGutter>
+          <SegmentedControl
+            options={VIEWS.map(value => ({ value, label: t(`trips.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </Stack>
+        {view !== 'mine' && <TripFilterBar filters={filters} onChange={setFilters} />}
+        {view === 'feed' && (
+          <TripFeed filters={filters} onResetFilters={() => setFilters(NO_FILTERS)} />
+        )}
+        {view === 'calendar' && <TripCalendar filters={filters} />}
+        {view === 'mine' && <MyTrips onFindTrip={() => setView('feed')} />}
       </Stack>
     </Screen>
   );

@@ -1,0 +1,6 @@
+import { IsWithinLimit } from '../../../lib/validation';
+
+export class CancellationForm {
+  @IsWithinLimit('short')
+  reason = '';
+}
