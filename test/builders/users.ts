@@ -1,4 +1,4 @@
-import type { Me, Region, UserSummary } from '../../src/api/generated';
+import type { Me, Profile, Region, UserSummary } from '../../src/api/generated';
 
 export const KARELIA: Region = {
   id: 'region-karelia',
@@ -38,6 +38,21 @@ export function buildMe(overrides: Partial<Me> = {}): Me {
     sharesContactsWithGuides: false,
     emergencyContact: '',
     createdAt: '2026-05-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+  return {
+    ...buildUserSummary(),
+    regionIds: [KARELIA.id],
+    isGuide: false,
+    createdAt: '2026-05-01T09:00:00Z',
+    followerCount: 3,
+    followingCount: 1,
+    isFollowed: false,
+    isBlocked: false,
+    canContact: true,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
-from dev.demo.context import DemoContext
-from koleya.users.models import Follow
+from dev.demo.context import DemoContext, get_demo_id
+from koleya.users.models import Block, Follow, User
 
 FOLLOWED_USERS = {
     "rider": ["guide", "club_admin", "olga", "dmitry"],
@@ -15,7 +15,21 @@ FOLLOWED_USERS = {
 }
 
 
+async def seed_block(context: DemoContext) -> None:
+    # Not in `context.users`, so that the block hides no content of the other seeds.
+    spammer = User(
+        id=get_demo_id("user:spammer"),
+        phone="+79000000099",
+        name="Cheap Tyres 24",
+        region_ids=[context.leningrad.id],
+    )
+    context.session.add(spammer)
+    await context.session.flush()
+    context.session.add(Block(blocker_id=context.users["rider"].id, blocked_id=spammer.id))
+
+
 async def seed_relations(context: DemoContext) -> None:
+    await seed_block(context)
     context.session.add_all(
         Follow(follower_id=context.users[follower].id, followed_id=context.users[followed].id)
         for follower, followed_keys in FOLLOWED_USERS.items()

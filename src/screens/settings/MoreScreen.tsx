@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetMyStatisticsQuery } from '../../api/generated';
 import { AppBar } from '../../components/AppBar';
 import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -21,13 +22,20 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const { data: statistics } = useGetMyStatisticsQuery();
+  const summary = statistics
+    ? [
+        t('settings.more.tripCount', { count: statistics.tripCount }),
+        t('settings.more.clubCount', { count: statistics.clubCount }),
+      ].join(' · ')
+    : formatPhone(user.phone);
 
   return (
     <Screen>
       <AppBar title={t('common.tabs.More')} />
       <ScrollBody>
         <RowGroup>
-          <UserRow user={user} avatarSize={52} subtitle={formatPhone(user.phone)} />
+          <UserRow user={user} avatarSize={52} subtitle={summary} />
         </RowGroup>
         <Row isWrapping gap="md">
           {TILES.map(({ route, icon }) => {
