@@ -3,6 +3,7 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = [
   '.web.tsx',
@@ -48,8 +49,23 @@ const workletsPlugin = {
   },
 };
 
+// Lets a build reload offline. It caches no API response, and the dev server has no service worker.
+const shellCachePlugin = VitePWA({
+  injectRegister: 'script-defer',
+  manifest: false,
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+    // The HEIC decoder is large, and only an upload needs it.
+    globIgnores: ['**/heic-to-*.js'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    navigateFallbackDenylist: [/^\/api\//, /^\/\.well-known\//],
+    clientsClaim: true,
+    skipWaiting: true,
+  },
+});
+
 export default defineConfig(({ mode }) => ({
-  plugins: [react(), workletsPlugin],
+  plugins: [react(), workletsPlugin, shellCachePlugin],
   publicDir: path.join(import.meta.dirname, 'web/public'),
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },

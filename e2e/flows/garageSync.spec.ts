@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { configureStore } from '@reduxjs/toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NETWORK_ERROR } from '../../src/api/errors';
 import { garageOutboxSlice } from '../../src/store/garage/outbox';

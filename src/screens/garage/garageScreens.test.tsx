@@ -27,7 +27,7 @@ async function renderRefusedEntry() {
 test('opening an overdue vehicle three times keeps its next due and its badge', async () => {
   await renderGarage('/garage');
   for (let visit = 0; visit < 3; visit += 1) {
-    await press(/Moose.*Service due/);
+    await press('Service due');
     expect(await screen.findByText('due at 1 200 km')).toBeOnTheScreen();
     await press('Back');
   }

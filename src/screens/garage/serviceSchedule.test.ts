@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildEntry, buildVehicle } from '../../../test/builders/garage';
 import { getDefaultInterval, JOB_CODES } from './jobTypes';
