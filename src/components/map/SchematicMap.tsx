@@ -24,6 +24,10 @@ import {
 
 const TAP_TOLERANCE = 6;
 const MARKER_RADIUS = sizes.hitArea / 2;
+const LINE_LAYERS = [
+  { color: 'surface', width: 8 },
+  { color: 'accentText', width: 4 },
+] as const;
 
 /** The visible rectangle, in pixels of the whole world at the current zoom. */
 export interface MapFrame extends Size {
@@ -118,17 +122,19 @@ function MapCanvas({
             top={camera.y * worldSize - size.height / 2}
           />
         )}
-        {polylines.map((points, index) => (
-          <Polyline
-            key={index}
-            points={points}
-            fill="none"
-            stroke={colors.accentText}
-            strokeWidth={4}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ))}
+        {LINE_LAYERS.map(({ color, width }) =>
+          polylines.map((points, index) => (
+            <Polyline
+              key={`${color}:${index}`}
+              points={points}
+              fill="none"
+              stroke={colors[color]}
+              strokeWidth={width}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )),
+        )}
       </Svg>
       {isInteractive && (
         <View
