@@ -1,1 +1,3 @@
-export const ridingRulesScreens = {};
+import { RidingRulesScreen } from './RidingRulesScreen';
+
+export const ridingRulesScreens = { RidingRules: { screen: RidingRulesScreen, linking: 'rules' } };

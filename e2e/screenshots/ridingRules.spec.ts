@@ -1,0 +1,6 @@
+import { captureScreen } from '../support/screenshots';
+
+captureScreen('rules', {
+  path: '/rules',
+  prepare: page => page.getByRole('button', { name: /^3\. / }).click(),
+});
