@@ -10,7 +10,6 @@ from koleya.moderation.router import router as moderation_router
 from koleya.notifications.router import router as notifications_router
 from koleya.places.router import router as places_router
 from koleya.regions.router import router as regions_router
-from koleya.riding_rules.router import router as riding_rules_router
 from koleya.stories.router import router as stories_router
 from koleya.tracks.router import router as tracks_router
 from koleya.trips.router import router as trips_router
@@ -29,7 +28,6 @@ ROUTERS = (
     garage_router,
     tracks_router,
     places_router,
-    riding_rules_router,
     moderation_router,
     account_router,
     users_router,
