@@ -4,6 +4,7 @@ import type { Adapters } from '../src/adapters/adapters';
 import type { AppConfig } from '../src/config';
 import { ContourMap } from './ContourMap';
 import { demoContacts } from './demoContacts';
+import { createFakePushService } from './fakePushService';
 
 // The dev gateway's call-in numbers.
 const CALL_IN_PREFIX = '+780055501';
@@ -12,6 +13,7 @@ export function addStandIns(adapters: Adapters, config: AppConfig): Adapters {
   return {
     ...adapters,
     contacts: demoContacts,
+    createPushService: createFakePushService,
     MapView: ContourMap,
     externalLinks: {
       ...adapters.externalLinks,

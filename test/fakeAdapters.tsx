@@ -1,7 +1,9 @@
 import { Pressable, View } from 'react-native';
 
 import type { Adapters } from '../src/adapters/adapters';
+import { createSocketPushService } from '../src/api/socketPushService';
 import { createFakePhotos } from './fakePhotos';
+import { FakeSocketServer } from './FakeSocketServer';
 
 export function createFakeTokenStorage(initialTokens = null) {
   let tokens = initialTokens;
@@ -42,6 +44,8 @@ function FakeMap({ label, markers = [], ...handlers }) {
 export function createFakeAdapters(): Adapters {
   return {
     contacts: { readPhoneNumbers: jest.fn(async () => []) },
+    createPushService: createSocketPushService,
+    createSocket: new FakeSocketServer().createSocket,
     deviceName: 'Test phone',
     documents: { pickDocument: jest.fn(async () => null) },
     externalLinks: {

@@ -8,7 +8,9 @@ import type { Files } from './files';
 import type { FocusScopeProps } from './focusScope';
 import type { MapProps } from './map';
 import type { Photos } from './photos';
+import type { CreatePushService } from './push';
 import type { Sharing } from './sharing';
+import type { CreateSocket } from './socket';
 import type { TokenStorage } from './tokenStorage';
 
 /** The device features that an entry point hands to the app. */
@@ -17,6 +19,8 @@ export interface Adapters {
   clearLocation?: () => void;
   /** Null where the device offers no address book. */
   contacts: Contacts | null;
+  createPushService: CreatePushService;
+  createSocket: CreateSocket;
   /** Names this device in the account's list of signed-in devices. */
   deviceName: string;
   documents: Documents;

@@ -2,6 +2,8 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
 import type { api } from '../api/generated';
 import { createCacheReducer } from './cachePersistence';
+import { chatComposerSlice, type ChatComposerState } from './chats/composer';
+import { messageOutboxSlice, type MessageOutboxState } from './chats/outbox';
 import { downloadedTracksSlice, type DownloadedTracksState } from './downloadedTracks';
 import { garageOutboxSlice, type GarageOutboxState } from './garage/outbox';
 import { garageSnapshotSlice, type GarageSnapshotState } from './garage/snapshot';
@@ -13,10 +15,12 @@ import { settingsSlice, type SettingsState } from './settings';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
+  chatComposer: ChatComposerState;
   downloadedTracks: DownloadedTracksState;
   garageOutbox: GarageOutboxState;
   garageSnapshot: GarageSnapshotState;
   garageSync: GarageSyncState;
+  messageOutbox: MessageOutboxState;
   session: SessionState;
   settings: SettingsState;
 }
@@ -25,10 +29,14 @@ export interface RootState {
 export function createRootReducer(): Reducer<RootState> {
   return combineReducers({
     api: createCacheReducer(),
+    chatComposer: persistSlice('chatComposer', chatComposerSlice.reducer, {
+      blacklist: ['uploadProgress'],
+    }),
     downloadedTracks: persistSlice('downloadedTracks', downloadedTracksSlice.reducer),
     garageOutbox: persistOutbox('garageOutbox', garageOutboxSlice.reducer),
     garageSnapshot: persistSlice('garageSnapshot', garageSnapshotSlice.reducer),
     garageSync: garageSyncSlice.reducer,
+    messageOutbox: persistOutbox('messageOutbox', messageOutboxSlice.reducer),
     session: persistSlice('session', sessionSlice.reducer),
     settings: persistSlice('settings', settingsSlice.reducer),
   });

@@ -9,6 +9,7 @@ import {
 import type { Adapters } from '../adapters/adapters';
 import { ApiClient } from '../api/ApiClient';
 import { api } from '../api/generated';
+import { SocketConnection } from '../api/SocketConnection';
 import type { AppConfig } from '../config';
 import { createRootReducer, type RootState } from './reducers';
 import { sessionExpired } from './session';
@@ -17,6 +18,7 @@ export interface ThunkDependencies {
   apiClient: ApiClient;
   adapters: Adapters;
   config: AppConfig;
+  socket: SocketConnection;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
@@ -33,7 +35,8 @@ export function createAppStore(adapters: Adapters, config: AppConfig): AppStore 
     store.dispatch(sessionExpired());
     store.dispatch(api.util.resetApiState());
   });
-  const dependencies: ThunkDependencies = { apiClient, adapters, config };
+  const socket = new SocketConnection(config.apiUrl, apiClient, adapters.createSocket);
+  const dependencies: ThunkDependencies = { apiClient, adapters, config, socket };
   const store = configureStore({
     reducer: createRootReducer(),
     middleware: getDefaultMiddleware =>

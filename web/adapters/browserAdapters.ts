@@ -1,4 +1,7 @@
+import { io } from 'socket.io-client';
+
 import type { Adapters } from '../../src/adapters/adapters';
+import { createSocketPushService } from '../../src/api/socketPushService';
 import { BrowserMap } from './BrowserMap';
 import { contacts } from './contacts';
 import { documents } from './documents';
@@ -12,6 +15,8 @@ import { tokenStorage } from './tokenStorage';
 export const browserAdapters: Adapters = {
   clearLocation: () => window.history.replaceState(null, '', '/'),
   contacts,
+  createPushService: createSocketPushService,
+  createSocket: io,
   deviceName: 'Web',
   documents,
   externalLinks,

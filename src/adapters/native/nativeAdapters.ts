@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
+import { io } from 'socket.io-client';
 
+import { createSocketPushService } from '../../api/socketPushService';
 import type { Adapters } from '../adapters';
 import { contacts } from './contacts';
 import { documents } from './documents';
@@ -12,6 +14,8 @@ import { tokenStorage } from './tokenStorage';
 
 export const nativeAdapters: Adapters = {
   contacts,
+  createPushService: createSocketPushService,
+  createSocket: io,
   deviceName: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
   documents,
   externalLinks,
