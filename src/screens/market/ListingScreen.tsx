@@ -58,7 +58,11 @@ export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }
               />
             </RowGroup>
           </ScrollBody>
-          {listing.canEdit ? <SellerActions listing={listing} /> : <BuyerActions listing={listing} />}
+          {listing.canEdit ? (
+            <SellerActions listing={listing} />
+          ) : (
+            <BuyerActions listing={listing} />
+          )}
         </>
       )}
     </QueryScreen>

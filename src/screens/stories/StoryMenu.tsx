@@ -56,7 +56,10 @@ export function StoryMenu({ story, onHidden, ...sheetProps }: StoryMenuProps): R
           label: t('common.share'),
           icon: Share2,
           onPress: () =>
-            shareLink(`/stories/${story.id}`, t('stories.shareMessage', { name: story.author.name })),
+            shareLink(
+              `/stories/${story.id}`,
+              t('stories.shareMessage', { name: story.author.name }),
+            ),
         },
         story.canDelete && {
           label: t('stories.delete.action'),

@@ -36,7 +36,10 @@ export function StoryScreen({ route }: StaticScreenProps<{ storyId: string }>): 
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           <AppBar title={t('stories.story')} onBack={navigation.goBack} />
           <PagedList
-            list={{ ...comments, refetch: () => Promise.all([query.refetch(), comments.refetch()]) }}
+            list={{
+              ...comments,
+              refetch: () => Promise.all([query.refetch(), comments.refetch()]),
+            }}
             layout="rows"
             header={
               <>
@@ -59,7 +62,11 @@ export function StoryScreen({ route }: StaticScreenProps<{ storyId: string }>): 
               />
             }
           />
-          <CommentComposer storyId={id} parent={parent} onClearParent={() => setParent(undefined)} />
+          <CommentComposer
+            storyId={id}
+            parent={parent}
+            onClearParent={() => setParent(undefined)}
+          />
           <StoryMenu
             story={story}
             isOpen={isMenuOpen}

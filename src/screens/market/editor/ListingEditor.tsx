@@ -109,7 +109,12 @@ function DetailFields({ control }: { control: Control<ListingForm> }): ReactElem
         inputMode="decimal"
         suffix="₽"
       />
-      <FormTextField control={control} name="city" label={t('market.city')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="city"
+        label={t('market.city')}
+        autoCapitalize="words"
+      />
       <FormTextField
         control={control}
         name="description"

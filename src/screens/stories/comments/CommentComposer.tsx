@@ -2,20 +2,20 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { type StoryComment, useCreateCommentMutation } from '../../../api/generated';
 import { BottomBar } from '../../../components/BottomBar';
-import { TextInput } from '../../../components/forms/TextInput';
+import { ComposerInput } from '../../../components/forms/ComposerInput';
 import { IconButton } from '../../../components/IconButton';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { textLimits } from '../../../lib/validation';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
-import { createStyles, useColors } from '../../../theme/theme';
-import { radius, sizes, spacing } from '../../../theme/tokens';
+import { useColors } from '../../../theme/theme';
+import { sizes } from '../../../theme/tokens';
 
 interface CommentComposerProps {
   storyId: string;
@@ -35,7 +35,6 @@ export function CommentComposer({
   onClearParent,
 }: CommentComposerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const colors = useColors();
   const toast = useToast();
   const [createComment, { isLoading }] = useCreateCommentMutation();
@@ -82,18 +81,16 @@ export function CommentComposer({
           {t('common.validation.tooLong.message')}
         </Text>
       )}
-      <Row>
-        <TextInput
+      <Row style={styles.row}>
+        <ComposerInput
           // Remounting focuses the input when a reply starts.
           key={parent?.id}
           autoFocus={parent !== undefined}
-          multiline
           aria-label={t('stories.comments.comment')}
           placeholder={t('stories.comments.placeholder')}
           value={draft.text}
           readOnly={isLoading}
           onChangeText={text => setDraft(createDraft(text))}
-          style={styles.input}
         />
         {isLoading ? (
           <ActivityIndicator
@@ -115,12 +112,7 @@ export function CommentComposer({
   );
 }
 
-const useStyles = createStyles(colors => ({
-  input: {
-    maxHeight: 120,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.card,
-    backgroundColor: colors.background,
-  },
-  spinner: { width: sizes.hitArea },
-}));
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  spinner: { width: sizes.hitArea, height: sizes.hitArea },
+});
