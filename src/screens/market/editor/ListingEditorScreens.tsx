@@ -38,10 +38,11 @@ export function EditListingScreen({
   const { t } = useTranslation();
   const { goBack } = useNavigation();
   const id = route.params.listingId;
+  const query = useGetListingQuery({ id });
   const [updateListing] = useUpdateListingMutation();
   const title = t('market.editor.editTitle');
   return (
-    <QueryScreen query={useGetListingQuery({ id })} title={title} skeleton="rows" onBack={goBack}>
+    <QueryScreen query={query} title={title} skeleton="rows" onBack={goBack}>
       {listing => (
         <ListingEditor
           title={title}
