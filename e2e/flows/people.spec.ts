@@ -22,8 +22,17 @@ test('a rider finds a friend by phone and follows them', async ({ openApp }) => 
   await getButton(page, 'Find').click();
   await getButton(page, 'Follow Vera Lind').click();
   await getButton(page, 'Following Vera Lind').waitFor();
-  await page.getByRole('tab', { name: 'Following' }).click();
-  await expect(getButton(page, 'Vera Lind')).toBeVisible();
+  for (const name of ['Following', 'Followers', 'Found']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(getButton(page, 'Following Vera Lind')).toHaveCount(name === 'Followers' ? 0 : 1);
+  }
+});
+
+test('Message on a profile opens the direct chat', async ({ openApp }) => {
+  const friend = await createRider();
+  const page = await openApp(await createRider(), `/riders/${friend.user.id}`);
+  await getButton(page, 'Message').click();
+  await expect(page).toHaveURL(/\/chats\/[\w-]+/);
 });
 
 test("an invite link opens the inviter's profile after sign-in", async ({ openApp }) => {

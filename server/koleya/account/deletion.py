@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from koleya.auth.models import PhoneVerification
 from koleya.chats.messages import delete_user_messages
@@ -10,6 +10,8 @@ from koleya.core.resources import Session
 from koleya.media.service import delete_user_media
 from koleya.notifications.models import Notification, NotificationKind
 from koleya.places.service import delete_proposed_places
+from koleya.stories.models import Story
+from koleya.stories.service import delete_story
 from koleya.tracks.service import delete_unapproved_tracks
 from koleya.trips.cleanup import cancel_club_trips, remove_user_from_trips
 from koleya.users.models import User
@@ -24,6 +26,11 @@ async def delete_caused_notifications(session: Session, user_id: UUID) -> None:
     )
 
 
+async def delete_user_stories(session: Session, user_id: UUID) -> None:
+    for story in await session.scalars(select(Story).where(Story.author_id == user_id)):
+        await delete_story(session, story)
+
+
 async def delete_account(session: Session, user_id: UUID) -> None:
     """Erase the user. Foreign keys delete or anonymize the rows that need no step here."""
     # The lock blocks every insert that refers to the user, so no row escapes the steps below.
@@ -35,6 +42,7 @@ async def delete_account(session: Session, user_id: UUID) -> None:
     await remove_user_from_trips(session, user_id)
     await delete_unapproved_tracks(session, user_id)
     await delete_proposed_places(session, user_id)
+    await delete_user_stories(session, user_id)
     await delete_user_messages(session, user_id)
     await delete_caused_notifications(session, user_id)
     await delete_user_media(session, user_id)

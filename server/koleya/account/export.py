@@ -14,10 +14,12 @@ from koleya.core.database import VIEWER_ID, Row, fetch_rows
 from koleya.core.models import Base, get_utc_now
 from koleya.core.resources import Session
 from koleya.garage.models import ChecklistItem, ServiceEntry, Vehicle
+from koleya.market.models import Listing
 from koleya.media.models import Media
 from koleya.moderation.models import Report
 from koleya.notifications.models import Notification
 from koleya.places.models import Place, PlaceReview
+from koleya.stories.models import Comment, Like, Story
 from koleya.tracks.models import Track, TrackDownload
 from koleya.trips.models import (
     GuideRank,
@@ -85,6 +87,10 @@ SECTIONS = (
     create_section(RosterRemoval, RosterRemoval.user_id == VIEWER_ID),
     create_section(TripReview, TripReview.author_id == VIEWER_ID),
     create_section(GuideRank, GuideRank.guide_id == VIEWER_ID),
+    create_section(Story, Story.author_id == VIEWER_ID),
+    create_section(Like, Like.user_id == VIEWER_ID),
+    create_section(Comment, Comment.author_id == VIEWER_ID),
+    create_section(Listing, Listing.seller_id == VIEWER_ID),
     # The other columns hold the reported content and the moderator's decision.
     create_section(
         Report,

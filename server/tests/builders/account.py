@@ -7,8 +7,10 @@ from sqlalchemy import Text, cast, func, select
 from koleya.core.models import Base
 from tests.builders.chats import create_message, open_direct_chat
 from tests.builders.clubs import add_member, create_club, create_news
+from tests.builders.market import create_listing
 from tests.builders.media import upload_photo
 from tests.builders.places import create_approved_place, review_place
+from tests.builders.stories import create_comment, create_story
 from tests.builders.tracks import create_approved_track, create_track
 from tests.builders.trips import (
     create_completed_trip,
@@ -99,6 +101,15 @@ async def add_tracks_and_places(resources, user, other_user):
     await review_place(user, await create_approved_place(resources, other_user))
 
 
+async def add_stories_and_listings(user, other_user):
+    await create_comment(other_user, await create_story(user, caption=PRIVATE_TEXT))
+    story = await create_story(other_user)
+    await user.put(f"/stories/{story['id']}/like")
+    comment = await create_comment(user, story, text=PRIVATE_TEXT)
+    await create_comment(other_user, story, parentId=comment["id"])
+    await create_listing(user, title=PRIVATE_TEXT, photoUrls=[await upload_photo(user)])
+
+
 async def add_reports(user, other_user):
     await user.post(
         "/reports", json={"targetType": "user", "targetId": other_user.id, "reason": "spam"}
@@ -115,5 +126,6 @@ async def create_active_user(resources, sign_up):
     await add_clubs(resources, user, other_user)
     await add_trips(user, other_user, third_user)
     await add_tracks_and_places(resources, user, other_user)
+    await add_stories_and_listings(user, other_user)
     await add_reports(user, other_user)
     return user

@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useCurrentUser } from '../../store/hooks';
 import { useShareProfile } from '../profile/useShareProfile';
-import { FriendRow } from './FriendRow';
+import { FoundFriendRow, FriendRow } from './FriendRow';
 import { FriendSearchPanel } from './FriendSearchPanel';
 import type { SearchResult } from './useFriendSearch';
 
@@ -58,7 +58,9 @@ export function FriendsScreen(): ReactElement {
       <PagedList
         list={tab === 'found' && result ? toListState(result) : relations}
         layout="rows"
-        renderItem={friend => <FriendRow user={friend} />}
+        renderItem={friend =>
+          tab === 'found' ? <FoundFriendRow user={friend} /> : <FriendRow user={friend} />
+        }
         header={
           <>
             <FriendSearchPanel onInvite={shareInvite} onResult={showResult} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +12,14 @@ import { FollowButton } from '../../components/FollowButton';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
 import { useCurrentUser } from '../../store/hooks';
+import { useOpenDirectChat } from '../chats/useOpenDirectChat';
 import { UnblockButton } from './UnblockButton';
 
 export function ProfileActions({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
+  const openDirectChat = useOpenDirectChat();
 
   if (profile.id === currentUser.id) {
     return (
@@ -43,6 +46,14 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactElement 
   return (
     <Row isWrapping>
       <FollowButton user={profile} isFollowed={profile.isFollowed} isSmall style={styles.button} />
+      <Button
+        label={t('profile.message')}
+        icon={MessageCircle}
+        variant="secondary"
+        isSmall
+        onPress={() => openDirectChat(profile.id)}
+        style={styles.button}
+      />
     </Row>
   );
 }

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { OfflineNotice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { QueryScreen } from '../../components/states/QueryScreen';
+import { GuideProfileSection } from '../trips/guides/GuideProfileSection';
 import { ProfileActions } from './ProfileActions';
 import { ProfileCard } from './ProfileCard';
 import { useShareProfile } from './useShareProfile';
@@ -37,6 +38,7 @@ export function ProfileScreen({ route }: StaticScreenProps<{ userId: string }>):
             <ProfileCard profile={profile}>
               <ProfileActions profile={profile} />
             </ProfileCard>
+            {!profile.isBlocked && <GuideProfileSection userId={profile.id} />}
           </ScrollBody>
           <ContentMenu
             title={profile.name}

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
+import Tag from 'lucide-react-native/icons/tag';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +18,25 @@ import { Row } from '../../components/Stack';
 import { UserRow } from '../../components/UserRow';
 import { formatPhone } from '../../lib/phones';
 import { useCurrentUser } from '../../store/hooks';
+import { useUnreadMessageCount } from '../chats/useUnreadMessageCount';
 import { MoreTile } from './MoreTile';
 import { SettingsRow } from './SettingsRow';
 
-const TILES = [{ route: 'Friends', icon: UserPlus }] as const;
+const TILES = [
+  { route: 'Tracks', icon: Route },
+  { route: 'Places', icon: MapPin },
+  { route: 'Market', icon: Tag },
+  { route: 'Chats', icon: MessageCircle },
+  { route: 'Friends', icon: UserPlus },
+  { route: 'RidingRules', icon: BookOpen },
+] as const;
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { data: statistics } = useGetMyStatisticsQuery();
+  const unreadCount = useUnreadMessageCount();
   const summary = statistics
     ? [
         t('settings.more.tripCount', { count: statistics.tripCount }),
@@ -39,12 +53,18 @@ export function MoreScreen(): ReactElement {
         </RowGroup>
         <Row isWrapping gap="md">
           {TILES.map(({ route, icon }) => {
+            const count = route === 'Chats' ? unreadCount : 0;
             return (
               <MoreTile
                 key={route}
                 icon={icon}
                 title={t(`settings.more.${route}.title`)}
-                subtitle={t(`settings.more.${route}.subtitle`)}
+                subtitle={
+                  count > 0
+                    ? t('settings.more.unreadCount', { count })
+                    : t(`settings.more.${route}.subtitle`)
+                }
+                badgeCount={count}
                 onPress={() => navigation.navigate(route)}
               />
             );

@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
@@ -63,6 +64,11 @@ export function SettingsScreen(): ReactElement {
             icon={Ban}
             title={t('settings.blocked.title')}
             onPress={() => navigate('BlockedUsers')}
+          />
+          <SettingsRow
+            icon={Smartphone}
+            title={t('settings.devices')}
+            onPress={() => navigate('Devices')}
           />
         </RowGroup>
 

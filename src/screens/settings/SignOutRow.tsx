@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/ConfirmDialog';
+import { selectUnsentMessageCount } from '../../store/chats/outbox';
 import { selectUnsyncedEditCount } from '../../store/garage/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
@@ -13,11 +14,13 @@ export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const editCount = useAppSelector(selectUnsyncedEditCount);
+  const messageCount = useAppSelector(selectUnsentMessageCount);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut(): Promise<void> {
     const warnings = [
       editCount > 0 && t('settings.signOut.unsyncedEdits', { count: editCount }),
+      messageCount > 0 && t('settings.signOut.unsentMessages', { count: messageCount }),
     ].filter(Boolean);
     const isConfirmed = await confirm({
       title: t('settings.signOut.title'),
