@@ -48,7 +48,9 @@ test('acceptance 9: a message from a blocked rider is refused', async ({ openApp
   expect((await boris.api.get(`${path}/messages`)).items).toEqual([]);
 });
 
-test('a reconnection sends the retry bubble and fetches the missed message', async ({ openApp }) => {
+test('a reconnection sends the retry bubble and fetches the missed message', async ({
+  openApp,
+}) => {
   const { anna, boris, chatId, path } = await createConversation();
   const page = await openApp(anna, path);
   await page.getByText('No messages yet').waitFor();
@@ -61,7 +63,9 @@ test('a reconnection sends the retry bubble and fetches the missed message', asy
   await page.context().setOffline(false);
   await expect(page.getByText('Where are you?')).toBeVisible();
   await expect
-    .poll(async () => (await boris.api.get(`${path}/messages?after=0`)).items.map(item => item.text))
+    .poll(async () =>
+      (await boris.api.get(`${path}/messages?after=0`)).items.map(item => item.text),
+    )
     .toEqual(['Where are you?', 'Stuck at the ford']);
 });
 

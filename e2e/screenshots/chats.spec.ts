@@ -14,7 +14,11 @@ captureScreen('chats-retry', {
     await pickPhoto(page, getButton(page, t('photos.add')));
     await getButton(page, t('photos.crop.confirm')).click();
     await getButton(page, t('chats.tapToRetry')).waitFor();
-    await fillField(page, t('chats.message'), 'The signal is weak here, I will resend the photo from the road');
+    await fillField(
+      page,
+      t('chats.message'),
+      'The signal is weak here, I will resend the photo from the road',
+    );
   },
 });
 captureScreen('chats-message-menu', {
