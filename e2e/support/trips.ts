@@ -19,3 +19,11 @@ export function createTrip(guide, overrides = {}) {
     ...overrides,
   });
 }
+
+export async function createCompletedTrip(guide, riders = [], overrides = {}) {
+  const { id } = await createTrip(guide, overrides);
+  for (const rider of riders) {
+    await rider.api.put(`/trips/${id}/participation`);
+  }
+  return guide.api.post(`/trips/${id}/complete`);
+}

@@ -1988,6 +1988,7 @@ export type TripClub = {
 export type TripVehicle = {
   id: string;
   name: string;
+  modelName: string;
   type: VehicleType;
 };
 export type TripDetail = {

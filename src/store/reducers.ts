@@ -12,6 +12,7 @@ import { persistOutbox } from './outboxPersistence';
 import { persistSlice } from './persistence';
 import { sessionSlice, type SessionState } from './session';
 import { settingsSlice, type SettingsState } from './settings';
+import { unsentTripsSlice, type UnsentTripsState } from './unsentTrips';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
@@ -23,6 +24,7 @@ export interface RootState {
   messageOutbox: MessageOutboxState;
   session: SessionState;
   settings: SettingsState;
+  unsentTrips: UnsentTripsState;
 }
 
 /** A persisted reducer holds its write queue, so each store needs its own. */
@@ -39,5 +41,6 @@ export function createRootReducer(): Reducer<RootState> {
     messageOutbox: persistOutbox('messageOutbox', messageOutboxSlice.reducer),
     session: persistSlice('session', sessionSlice.reducer),
     settings: persistSlice('settings', settingsSlice.reducer),
+    unsentTrips: persistSlice('unsentTrips', unsentTripsSlice.reducer),
   });
 }

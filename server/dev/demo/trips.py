@@ -4,10 +4,13 @@ from itertools import cycle
 from sqlalchemy import update
 
 from dev.demo.context import DemoContext, get_demo_id
+from dev.demo.photos import create_demo_photo
 from dev.demo.trips_past import GUIDE_REVIEWS, PAST_TRIPS, TRIP_REVIEWS, UNREVIEWED
 from dev.demo.trips_upcoming import CANCELLATION_REASONS, UPCOMING_TRIPS, DemoTrip
 from koleya.chats.models import Chat, ChatMember, Message
 from koleya.core.models import get_utc_now
+from koleya.core.vehicle_types import VehicleType
+from koleya.garage.models import Vehicle
 from koleya.notifications.service import delete_notifications
 from koleya.trips.lifecycle import cancel_trip, complete_trip
 from koleya.trips.models import ReviewTarget, Trip, TripReview
@@ -23,6 +26,14 @@ EMERGENCY_CONTACTS = {
     "dmitry": "Vera, sister, +7 900 000-01-06",
     "anna": "",
 }
+COVER_SCENES = {"ladoga": "winter", "winch": "autumn", "girvas": "summer", "kivach": "winter"}
+SNOWMOBILES = {
+    "olga": "Lynx Xtrim 600",
+    "dmitry": "Polaris Titan 800",
+    "anna": "Ski-Doo Summit 850",
+    "pavel": "RM Buran Leader",
+    "nikita": "Yamaha VK Professional",
+}
 PAID_LADOGA_RIDERS = ["rider", "olga", "dmitry", "anna", "timur"]
 
 
@@ -36,7 +47,10 @@ async def add_trip(context: DemoContext, key: str, demo: DemoTrip) -> Trip:
         end_date=context.get_date(start_day + demo.day_count - 1),
         **DEFAULT_FIELDS | demo.fields,
     )
-    trip = await create_trip(context.session, context.users[demo.guide].id, request)
+    guide = context.users[demo.guide]
+    if key in COVER_SCENES:
+        request.cover_url = await create_demo_photo(context, guide, key, COVER_SCENES[key])
+    trip = await create_trip(context.session, guide.id, request)
     for rider in demo.riders.split():
         join = join_trip if trip.participant_count < trip.seats else join_waitlist
         await join(context.session, context.users[rider].id, trip.id, trip.invite_token)
@@ -74,6 +88,10 @@ async def seed_past_trips(context: DemoContext) -> None:
 
 
 async def seed_trips(context: DemoContext) -> None:
+    context.session.add_all(
+        Vehicle(owner_id=context.users[key].id, type=VehicleType.SNOWMOBILE, model_name=model_name)
+        for key, model_name in SNOWMOBILES.items()
+    )
     await seed_past_trips(context)
     for key, demo in UPCOMING_TRIPS.items():
         trip = await add_trip(context, key, demo)

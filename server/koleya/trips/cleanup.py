@@ -7,9 +7,13 @@ from sqlalchemy import ColumnElement, and_, delete, or_, select
 
 from koleya.core.resources import Session
 from koleya.media.service import clear_media_references
+from koleya.notifications.models import Notification
 from koleya.regions.models import Region
 from koleya.trips import access
-from koleya.trips.announcements import withdraw_notifications_if_hidden
+from koleya.trips.announcements import (
+    withdraw_notifications_if_hidden,
+    withdraw_outsider_notifications,
+)
 from koleya.trips.lifecycle import delete_trip, mark_cancelled
 from koleya.trips.models import Participation, Trip, TripStatus, WaitlistEntry
 from koleya.trips.ranking import delete_guide_ranks
@@ -34,7 +38,9 @@ async def remove_user_from_club_trips(session: Session, club_id: UUID, user_id: 
     """Free the user's seats on the club's future trips. Call it after the membership has ended."""
     for trip in await lock_trips(session, Trip.club_id == club_id, access.IS_ROSTER_OPEN):
         await remove_user_from_trip(session, trip, user_id)
-    for trip in await session.scalars(select(Trip).where(Trip.club_id == club_id)):
+    subject_ids = select(Notification.subject_id).where(Notification.user_id == user_id)
+    notified_trips = select(Trip).where(Trip.club_id == club_id, Trip.id.in_(subject_ids))
+    for trip in await session.scalars(notified_trips):
         await withdraw_notifications_if_hidden(session, trip, user_id)
 
 
@@ -45,6 +51,8 @@ async def cancel_club_trips(session: Session, club_id: UUID) -> None:
     """
     for trip in await lock_trips(session, Trip.club_id == club_id, access.IS_ROSTER_OPEN):
         await mark_cancelled(session, trip)
+    for trip in await session.scalars(select(Trip).where(Trip.club_id == club_id)):
+        await withdraw_outsider_notifications(session, trip)
 
 
 async def remove_user_from_trips(session: Session, user_id: UUID) -> None:

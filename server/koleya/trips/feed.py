@@ -19,8 +19,10 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
+    false,
     func,
     literal_column,
+    or_,
     select,
     true,
     union,
@@ -51,13 +53,22 @@ FIRST_DAY = bindparam("first_day", type_=Date)
 LAST_DAY = bindparam("last_day", type_=Date)
 
 IS_CANDIDATE = and_(access.IS_PUBLISHED, Trip.start_date >= EARLIEST_START_DATE)
-IS_LISTED = and_(
-    IS_CANDIDATE,
-    Trip.vehicle_types.overlap(bindparam("vehicle_types", type_=ARRAY(Text))),
-    Trip.difficulty == any_(bindparam("difficulties", type_=ARRAY(Integer))),
-    access.IS_VISIBLE,
+# COALESCE hides the filters from the planner. It would otherwise expect unknown arrays to match
+# almost no row, and plan the statement again for every request instead of reusing one plan.
+MATCHES_FILTERS = func.coalesce(
+    and_(
+        Trip.vehicle_types.overlap(bindparam("vehicle_types", type_=ARRAY(Text))),
+        Trip.difficulty == any_(bindparam("difficulties", type_=ARRAY(Integer))),
+    ),
+    false(),
 )
-IS_UPCOMING = Trip.start_date >= REGION_TODAY
+IS_LISTED = and_(IS_CANDIDATE, MATCHES_FILTERS, access.IS_VISIBLE)
+# Time zones differ by at most two dates, so a later trip needs no look-up of its region.
+IS_UPCOMING = or_(
+    Trip.start_date > EARLIEST_START_DATE + literal_column("1"),
+    Trip.start_date
+    >= select(REGION_TODAY).where(Region.id == Trip.region_id).correlate(Trip).scalar_subquery(),
+)
 OVERLAPS_DAYS = and_(Trip.start_date <= LAST_DAY, Trip.end_date >= FIRST_DAY)
 
 IS_VIEWER_REGION = Region.id.in_(select(func.unnest(User.region_ids)).where(User.id == VIEWER_ID))
@@ -87,7 +98,7 @@ def select_listed_trips(
     listed = select(Trip.id, Trip.start_date, Trip.end_date).where(IS_LISTED, period)
     if is_paged:
         listed = limit_to_page(listed)
-    subscribed = listed.join(Region).where(Trip.id.in_(SUBSCRIBED_TRIP_IDS))
+    subscribed = listed.where(Trip.id.in_(SUBSCRIBED_TRIP_IDS))
     if is_following_only:
         return subscribed.where(is_followed_by_viewer(Trip.guide_id)).subquery()
     # Reads each region's range of ix_trips_feed separately, and merges the results.

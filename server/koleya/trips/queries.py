@@ -20,7 +20,14 @@ TRIP_ID = bindparam("trip_id", type_=Uuid[UUID]())
 
 # The vehicle of the enclosing statement's `Participation`.
 PARTICIPANT_VEHICLE = (
-    select(build_json_object(id=Vehicle.id, name=Vehicle.display_name, type=Vehicle.type))
+    select(
+        build_json_object(
+            id=Vehicle.id,
+            name=Vehicle.display_name,
+            model_name=Vehicle.model_name,
+            type=Vehicle.type,
+        )
+    )
     .where(Vehicle.id == Participation.vehicle_id, Vehicle.deleted_at.is_(None))
     .correlate(Participation)
     .scalar_subquery()

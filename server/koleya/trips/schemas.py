@@ -151,7 +151,9 @@ class TripClub(ApiModel):
 
 class TripVehicle(ApiModel):
     id: UUID
+    # The nickname, or `model_name` when there is none.
     name: str
+    model_name: str
     type: VehicleType
 
 

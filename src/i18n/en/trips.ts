@@ -194,6 +194,7 @@ export const trips = {
     waitlist: 'Waitlist · {{count}}',
     waitlistPosition: 'Number {{position}} in line',
     openProfile: 'Open profile',
+    message: 'Message',
     call: 'Call',
     remove: {
       action: 'Remove from trip',
@@ -269,6 +270,7 @@ export const trips = {
     description: 'Description',
     publish: 'Publish',
     saveDraft: 'Save draft',
+    autosaved: 'Saved on this device',
     changesNotify: 'Riders hear of key changes',
     visibility: 'Who can see it',
     visibilityHints: {

@@ -198,6 +198,7 @@ export const trips = {
     waitlist: 'Очередь · {{count}}',
     waitlistPosition: 'Номер {{position}} в очереди',
     openProfile: 'Открыть профиль',
+    message: 'Написать',
     call: 'Позвонить',
     remove: {
       action: 'Убрать из поездки',
@@ -277,6 +278,7 @@ export const trips = {
     description: 'Описание',
     publish: 'Опубликовать',
     saveDraft: 'В черновики',
+    autosaved: 'Сохранено на устройстве',
     changesNotify: 'О важном сообщим участникам',
     visibility: 'Кто видит поездку',
     visibilityHints: {

@@ -9,7 +9,6 @@ import { RowGroup } from '../../../components/Card';
 import { Checkbox } from '../../../components/Checkbox';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
-import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { vehicleIcons } from '../../../components/vehicleIcons';
@@ -75,12 +74,12 @@ export function MySeat({ trip }: { trip: TripDetail }): ReactElement {
         {vehicles.length === 0 ? (
           <Text color="textSecondary">{t('trips.seat.emptyGarage')}</Text>
         ) : (
-          <Stack gap="xs">
+          <RowGroup>
             {vehicles.map(({ id, name, type }) =>
               renderChoice(id, `${name} · ${t(`common.vehicleTypes.${type}`)}`),
             )}
             {renderChoice(null, t('trips.seat.noVehicle'))}
-          </Stack>
+          </RowGroup>
         )}
       </Sheet>
     </>

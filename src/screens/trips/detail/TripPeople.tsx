@@ -1,38 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { TripDetail } from '../../../api/generated';
 import { RowGroup } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Row } from '../../../components/Stack';
-import { Rating } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
 import { UserRow } from '../../../components/UserRow';
-import { spacing } from '../../../theme/tokens';
-import { GuideBadge } from '../GuideBadge';
+import { useOpenDirectChat } from '../../chats/useOpenDirectChat';
+import { GuideStanding } from '../guides/GuideStanding';
+import { ToolRow } from './ToolRow';
 
-export function TripPeople({ trip }: { trip: TripDetail }): ReactElement {
+/** The guide, and the ways to reach the guide and the group. */
+export function TripContacts({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
-  const { guide, participants, waitlistCount } = trip;
+  const navigation = useNavigation();
+  const openDirectChat = useOpenDirectChat();
+  const { guide } = trip;
+  const messageButton = guide && !trip.isGuide && (
+    <IconButton
+      icon={MessageCircle}
+      variant="secondary"
+      label={t('trips.card.messageGuide')}
+      onPress={() => openDirectChat(guide.id)}
+    />
+  );
+  return (
+    <RowGroup>
+      <UserRow user={guide} action={messageButton}>
+        <GuideStanding badge={trip.guideBadge} rating={trip.guideRating} />
+      </UserRow>
+      {trip.canOpenChat && (
+        <ToolRow
+          icon={MessagesSquare}
+          title={t('trips.card.chat')}
+          subtitle={t('trips.card.chatHint')}
+          onPress={() => navigation.navigate('Chat', { chatId: trip.id })}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+export function TripParticipants({ trip }: { trip: TripDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { participants, waitlistCount } = trip;
   return (
     <>
-      <RowGroup>
-        <UserRow user={guide}>
-          <Row style={styles.badges}>
-            <GuideBadge badge={trip.guideBadge} />
-            {trip.guideRating !== null && <Rating value={trip.guideRating} />}
-          </Row>
-        </UserRow>
-      </RowGroup>
-      {trip.description !== '' && (
-        <>
-          <SectionHeader title={t('trips.card.about')} />
-          <Text color="textSecondary" selectable>
-            {trip.description}
-          </Text>
-        </>
-      )}
       <SectionHeader title={t('trips.card.participants', { count: participants.length })} />
       {participants.length === 0 ? (
         <Text color="textSecondary">{t('trips.card.noParticipants')}</Text>
@@ -49,5 +66,3 @@ export function TripPeople({ trip }: { trip: TripDetail }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ badges: { marginTop: spacing.xs } });

@@ -8,6 +8,7 @@ import { BottomBar } from '../../../components/BottomBar';
 import { FormBody } from '../../../components/forms/FormBody';
 import { OfflineNotice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { QueryScreen } from '../../../components/states/QueryScreen';
 import { Text } from '../../../components/Text';
@@ -23,7 +24,7 @@ import { TripLogistics, TripStats } from './TripFacts';
 import { TripForecast } from './TripForecast';
 import { TripHero } from './TripHero';
 import { TripNotice } from './TripNotice';
-import { TripPeople } from './TripPeople';
+import { TripContacts, TripParticipants } from './TripPeople';
 
 export function TripScreen({
   route,
@@ -57,8 +58,9 @@ export function TripScreen({
 }
 
 function TripSections({ trip }: { trip: TripDetail }): ReactElement {
+  const { t } = useTranslation();
   const { getRegionName } = useRegions();
-  const isAhead = trip.canEdit || trip.status === 'published';
+  const hasForecast = ['draft', 'published'].includes(trip.status) && !trip.hasEnded;
   return (
     <Stack>
       <TripHero trip={trip} />
@@ -74,11 +76,20 @@ function TripSections({ trip }: { trip: TripDetail }): ReactElement {
         <ReviewCard key={target} trip={trip} target={target} />
       ))}
       <TripStats trip={trip} />
-      {isAhead && !trip.hasEnded && <TripForecast tripId={trip.id} />}
+      {hasForecast && <TripForecast tripId={trip.id} />}
       <TripLogistics trip={trip} />
+      <TripContacts trip={trip} />
       {trip.isGuide && <GuideTools trip={trip} />}
+      {trip.description !== '' && (
+        <>
+          <SectionHeader title={t('trips.card.about')} />
+          <Text color="textSecondary" selectable>
+            {trip.description}
+          </Text>
+        </>
+      )}
       {trip.canLeave && <MySeat trip={trip} />}
-      <TripPeople trip={trip} />
+      <TripParticipants trip={trip} />
       {trip.status === 'completed' && <TripReviewsPreview tripId={trip.id} />}
     </Stack>
   );

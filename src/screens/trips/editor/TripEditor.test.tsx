@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { buildTrip } from '../../../../test/builders/trips';
+import { buildPage } from '../../../../test/builders/users';
 import { advanceTime, press, renderApp, typeText } from '../../../../test/renderApp';
 
 async function chooseDate(fieldName, date) {
@@ -9,8 +11,11 @@ async function chooseDate(fieldName, date) {
   await advanceTime(1_000);
 }
 
-async function fillRequiredFields() {
-  const app = await renderApp({ path: '/trips/new', routes: { 'POST /trips': buildTrip() } });
+async function fillRequiredFields(routes = {}) {
+  const app = await renderApp({
+    path: '/trips/new',
+    routes: { 'POST /trips': buildTrip(), ...routes },
+  });
   await typeText('Title', 'Spring mud run');
   await press('ATV', 'checkbox');
   await press('Meeting point: Choose');
@@ -47,4 +52,58 @@ test('Back asks before discarding typed text', async () => {
   await typeText('Title', 'Spring mud run');
   await press('Back');
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('Save draft creates a draft', async () => {
+  const { server } = await fillRequiredFields();
+  await press('Save draft');
+  expect(server.listRequests('POST /trips')[0].body.status).toBe('draft');
+});
+
+test('Club visibility without a club disables Publish', async () => {
+  await fillRequiredFields();
+  await press('Club', 'radio');
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('Club visibility selects the only club that the guide administers', async () => {
+  const { server } = await fillRequiredFields({
+    'GET /clubs': buildPage([{ id: 'club-1', name: 'Forest ATV' }]),
+  });
+  await press('Club', 'radio');
+  await press('Publish');
+  expect(server.listRequests('POST /trips')[0].body).toMatchObject({
+    visibility: 'club',
+    clubId: 'club-1',
+  });
+});
+
+test('a duplicate keeps everything but the dates', async () => {
+  await renderApp({
+    path: '/trips/trip-1/duplicate',
+    routes: { 'GET /trips/trip-1': buildTrip() },
+  });
+  expect(await screen.findByText('Still needed: Starts')).toBeOnTheScreen();
+});
+
+test('the editor restores the input that was stored when the app ended', async () => {
+  await renderApp({ path: '/trips/new' });
+  await typeText('Title', 'Spring mud run');
+  const storedInput = await AsyncStorage.getItem('persist:unsentTrips');
+  screen.unmount();
+  await advanceTime(100);
+  // Unmounting closes the editor, which the end of a process does not.
+  await AsyncStorage.setItem('persist:unsentTrips', storedInput);
+  await renderApp({ path: '/trips/new' });
+  expect(await screen.findByDisplayValue('Spring mud run')).toBeOnTheScreen();
+});
+
+test('a discarded trip does not return', async () => {
+  await renderApp();
+  await press('New trip');
+  await typeText('Title', 'Spring mud run');
+  await press('Back');
+  await press('Discard');
+  await press('New trip');
+  expect(await screen.findByText(/Still needed: Title/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { classValidatorResolver } from '@hookform/resolvers/class-validator';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,11 @@ type SavedStatus = 'draft' | 'published';
 
 interface TripEditorProps {
   title: string;
+  subtitle?: string;
   isPublished?: boolean;
+  /** `defaultValues` hold input that exists nowhere else. */
+  isRestored?: boolean;
+  onEdit?: (values: TripForm) => void;
   defaultValues: TripForm;
   saveTrip: (fields: TripFields, status: SavedStatus) => Promise<unknown>;
   onSaved: () => void;
@@ -40,7 +44,10 @@ interface TripEditorProps {
 
 export function TripEditor({
   title,
+  subtitle,
   isPublished,
+  isRestored = false,
+  onEdit,
   defaultValues,
   saveTrip,
   onSaved,
@@ -56,7 +63,13 @@ export function TripEditor({
   const { isDirty, isValid } = form.formState;
   const [isCoverPending, setIsCoverPending] = useState(false);
   const [savingStatus, setSavingStatus] = useState<SavedStatus>();
-  const markSaved = useDiscardGuard(isDirty || isCoverPending);
+  const markSaved = useDiscardGuard(isDirty || isCoverPending || isRestored);
+
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onEdit?.(values) }),
+    [subscribe, onEdit],
+  );
 
   async function submitTrip(values: TripForm, status: SavedStatus): Promise<void> {
     setSavingStatus(status);
@@ -91,11 +104,7 @@ export function TripEditor({
 
   return (
     <>
-      <AppBar
-        title={title}
-        subtitle={isPublished ? t('trips.editor.changesNotify') : undefined}
-        onBack={navigation.goBack}
-      />
+      <AppBar title={title} subtitle={subtitle} onBack={navigation.goBack} />
       <FormBody
         footer={
           <>

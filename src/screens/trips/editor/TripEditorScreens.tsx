@@ -1,7 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
 import {
   type TripDetail,
@@ -14,6 +13,7 @@ import { QueryScreen } from '../../../components/states/QueryScreen';
 import { useCurrentUser } from '../../../store/hooks';
 import { TripEditor } from './TripEditor';
 import { toDuplicateForm, toTripForm, TripForm } from './TripForm';
+import { useUnsentTrip } from './useUnsentTrip';
 
 export function NewTripScreen({
   route,
@@ -24,6 +24,7 @@ export function NewTripScreen({
   return (
     <Screen>
       <NewTripEditor
+        inputKey={`new:${clubId}`}
         defaultValues={{ ...new TripForm(), regionId: regionIds[0] ?? '', visibility, clubId }}
       />
     </Screen>
@@ -36,7 +37,9 @@ export function DuplicateTripScreen({
   const { t } = useTranslation();
   return (
     <TripLoader tripId={route.params.tripId} title={t('trips.editor.newTitle')}>
-      {trip => <NewTripEditor defaultValues={toDuplicateForm(trip)} />}
+      {trip => (
+        <NewTripEditor inputKey={`duplicate:${trip.id}`} defaultValues={toDuplicateForm(trip)} />
+      )}
     </TripLoader>
   );
 }
@@ -51,6 +54,9 @@ export function EditTripScreen({ route }: StaticScreenProps<{ tripId: string }>)
       {trip => (
         <TripEditor
           title={t('trips.editor.editTitle')}
+          subtitle={t(
+            trip.status === 'draft' ? 'trips.states.draft' : 'trips.editor.changesNotify',
+          )}
           isPublished={trip.status !== 'draft'}
           defaultValues={toTripForm(trip)}
           saveTrip={(fields, status) => {
@@ -64,16 +70,24 @@ export function EditTripScreen({ route }: StaticScreenProps<{ tripId: string }>)
   );
 }
 
-function NewTripEditor({ defaultValues }: { defaultValues: TripForm }): ReactElement {
+interface NewTripEditorProps {
+  defaultValues: TripForm;
+  /** Tells this editor's stored input from that of one opened for another club or trip. */
+  inputKey: string;
+}
+
+function NewTripEditor({ defaultValues, inputKey }: NewTripEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [createTrip] = useCreateTripMutation();
-  // A retry after a lost response sends the same id, so it creates no second trip.
-  const [id] = useState(() => createUuid());
+  const { id, restoredValues, isStored, storeValues } = useUnsentTrip(inputKey);
   return (
     <TripEditor
       title={t('trips.editor.newTitle')}
-      defaultValues={defaultValues}
+      subtitle={isStored ? t('trips.editor.autosaved') : undefined}
+      defaultValues={{ ...defaultValues, ...restoredValues }}
+      isRestored={restoredValues !== undefined}
+      onEdit={storeValues}
       saveTrip={(fields, status) => createTrip({ tripCreate: { ...fields, id, status } }).unwrap()}
       onSaved={() => navigation.dispatch(StackActions.replace('Trip', { tripId: id }))}
     />

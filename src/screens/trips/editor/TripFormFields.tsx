@@ -14,6 +14,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Row, Stack } from '../../../components/Stack';
 import { VehicleTypeChips } from '../../../components/VehicleTypeChips';
 import { type CalendarDate, getToday } from '../../../lib/dates';
+import { PlaceSearch } from '../../places/PlaceSearch';
 import { DIFFICULTIES, getDifficultyDescription } from '../tripText';
 import { type TripForm, VALIDATE_AT_ONCE } from './TripForm';
 import { VisibilityFields } from './VisibilityFields';
@@ -74,6 +75,15 @@ export function TripFormFields({ form, onCoverPendingChange }: TripFormFieldsPro
         errorKey={meetPoint.fieldState.error?.message}
         defaultCenter={region ?? MOSCOW}
         onChange={meetPoint.field.onChange}
+        renderSearch={closePicker => (
+          <PlaceSearch
+            onSelect={({ name, lat, lng }) => {
+              setValue('meetPoint', { lat, lng }, VALIDATE_AT_ONCE);
+              setValue('meetLabel', name, VALIDATE_AT_ONCE);
+              closePicker();
+            }}
+          />
+        )}
       />
       <Row isTopAligned gap="md">
         <Stack isFlexible>

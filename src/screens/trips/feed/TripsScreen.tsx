@@ -11,6 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
 import { useCurrentUser } from '../../../store/hooks';
+import { NotificationBell } from '../../notifications/NotificationBell';
 import { MyTrips } from './MyTrips';
 import { TripCalendar } from './TripCalendar';
 import { TripFeed } from './TripFeed';
@@ -36,6 +37,7 @@ export function TripsScreen(): ReactElement {
           label={t('trips.guides.title')}
           onPress={() => navigation.navigate('TopGuides')}
         />
+        <NotificationBell />
         <IconButton
           icon={Plus}
           variant="primary"

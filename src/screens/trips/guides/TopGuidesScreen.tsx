@@ -1,7 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { RankedGuide } from '../../../api/generated';
 import { usePagedList } from '../../../api/usePagedList';
@@ -9,14 +8,11 @@ import { AppBar } from '../../../components/AppBar';
 import { RegionField } from '../../../components/forms/RegionField';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { Row } from '../../../components/Stack';
-import { Rating } from '../../../components/Stars';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { Text } from '../../../components/Text';
 import { UserRow } from '../../../components/UserRow';
 import { useCurrentUser } from '../../../store/hooks';
-import { spacing } from '../../../theme/tokens';
-import { GuideBadge } from '../GuideBadge';
+import { GuideStanding } from './GuideStanding';
 
 export function TopGuidesScreen({
   route,
@@ -70,12 +66,7 @@ const RankedGuideRow = memo(function RankedGuideRow({
         </Text>
       }
     >
-      <Row style={styles.badges}>
-        <GuideBadge badge={guide.badge} />
-        {guide.avgRating !== null && <Rating value={guide.avgRating} />}
-      </Row>
+      <GuideStanding badge={guide.badge} rating={guide.avgRating} />
     </UserRow>
   );
 });
-
-const styles = StyleSheet.create({ badges: { marginTop: spacing.xs } });

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../../adapters/adapters';
 import {
@@ -18,12 +20,17 @@ import {
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Chip } from '../../../components/Chip';
 import { useConfirm } from '../../../components/ConfirmDialog';
+import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { UserRow } from '../../../components/UserRow';
 import { formatPhone } from '../../../lib/phones';
 import { useAppDispatch } from '../../../store/hooks';
+import { spacing } from '../../../theme/tokens';
+import { useOpenDirectChat } from '../../chats/useOpenDirectChat';
+
+const AVATAR_SIZE = 36;
 
 interface RosterRowProps {
   tripId: string;
@@ -37,6 +44,7 @@ export function RosterRow({ tripId, entry, isFrozen }: RosterRowProps): ReactEle
   const toast = useToast();
   const confirm = useConfirm();
   const { externalLinks } = useAdapters();
+  const openDirectChat = useOpenDirectChat();
   const [removeParticipant] = useRemoveTripParticipantMutation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { user, vehicle, isPaid, phone, emergencyContact } = entry;
@@ -57,21 +65,26 @@ export function RosterRow({ tripId, entry, isFrozen }: RosterRowProps): ReactEle
     <>
       <UserRow
         user={user}
-        avatarSize={36}
-        subtitle={vehicle?.name ?? t('trips.roster.noVehicle')}
+        avatarSize={AVATAR_SIZE}
+        subtitle={vehicle?.modelName ?? t('trips.roster.noVehicle')}
         trailing={
           isFrozen && isPaid && <Tag label={t('trips.roster.paid')} icon={Check} tone="accent" />
         }
         action={!isFrozen && <PaidCheckbox tripId={tripId} entry={entry} />}
         onPress={() => setIsMenuOpen(true)}
-      >
-        {phone !== null && <Text variant="metadata">{formatPhone(phone)}</Text>}
-        {emergencyContact !== null && (
-          <Text variant="caption" color="textSecondary">
-            {t('trips.roster.emergency', { contact: emergencyContact })}
+      />
+      {phone !== null && (
+        <Stack gap="xs" style={styles.contacts}>
+          <Text variant="metadata" color="textSecondary" selectable>
+            {formatPhone(phone)}
           </Text>
-        )}
-      </UserRow>
+          {emergencyContact !== null && (
+            <Text variant="caption" color="textSecondary" selectable>
+              {t('trips.roster.emergency', { contact: emergencyContact })}
+            </Text>
+          )}
+        </Stack>
+      )}
       <ActionSheet
         title={user.name}
         isOpen={isMenuOpen}
@@ -81,6 +94,11 @@ export function RosterRow({ tripId, entry, isFrozen }: RosterRowProps): ReactEle
             label: t('trips.roster.openProfile'),
             icon: UserRound,
             onPress: () => navigation.navigate('Profile', { userId: user.id }),
+          },
+          {
+            label: t('trips.roster.message'),
+            icon: MessageCircle,
+            onPress: () => openDirectChat(user.id),
           },
           phone !== null && {
             label: t('trips.roster.call'),
@@ -135,3 +153,13 @@ function PaidCheckbox({ tripId, entry }: Omit<RosterRowProps, 'isFrozen'>): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lines up with the name.
+  contacts: {
+    paddingLeft: spacing.lg + AVATAR_SIZE + spacing.md,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.md,
+    marginTop: -spacing.xs,
+  },
+});

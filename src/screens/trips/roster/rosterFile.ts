@@ -9,7 +9,7 @@ const COLUMNS = ['name', 'vehicle', 'vehicleType', 'paid', 'phone', 'emergencyCo
 export function createRosterFile(t: TFunction, roster: Roster): ExportedFile {
   const rows = roster.participants.map(({ user, vehicle, isPaid, phone, emergencyContact }) => [
     user.name,
-    vehicle?.name ?? null,
+    vehicle?.modelName ?? null,
     vehicle && t(`common.vehicleTypes.${vehicle.type}`),
     t(isPaid ? 'trips.roster.yes' : 'trips.roster.no'),
     phone,

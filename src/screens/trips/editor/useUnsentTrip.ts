@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
+
+import { useAppDispatch, useAppSelector, useCurrentUser } from '../../../store/hooks';
+import type { RootState } from '../../../store/reducers';
+import { unsentTripClosed, unsentTripEdited } from '../../../store/unsentTrips';
+import type { TripForm } from './TripForm';
+
+interface UnsentTripState {
+  /** A retry after a lost response sends the same id, so it creates no second trip. */
+  id: string;
+  restoredValues: TripForm | undefined;
+  isStored: boolean;
+  storeValues: (values: TripForm) => void;
+}
+
+/** Keeps a new trip's input on the device until its editor is closed, by saving or discarding. */
+export function useUnsentTrip(inputKey: string): UnsentTripState {
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const key = `${useCurrentUser().id}:${inputKey}`;
+  const [restoredTrip] = useState(() => store.getState().unsentTrips.byKey[key]);
+  const [id] = useState(() => restoredTrip?.id ?? createUuid());
+  const isStored = useAppSelector(state => key in state.unsentTrips.byKey);
+
+  useEffect(() => () => void dispatch(unsentTripClosed(key)), [dispatch, key]);
+
+  const storeValues = useCallback(
+    // The store freezes what it holds, and the form goes on changing its own values.
+    (values: TripForm) =>
+      dispatch(unsentTripEdited({ key, trip: { id, values: JSON.parse(JSON.stringify(values)) } })),
+    [dispatch, key, id],
+  );
+  return { id, restoredValues: restoredTrip?.values, isStored, storeValues };
+}
