@@ -165,7 +165,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    padding: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.accentText,

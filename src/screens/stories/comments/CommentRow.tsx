@@ -16,6 +16,7 @@ import { Touchable } from '../../../components/Touchable';
 import { formatAge } from '../../../lib/dates';
 import { sizes, spacing } from '../../../theme/tokens';
 
+const AVATAR_SIZE = 32;
 const INDENT_WIDTH = 20;
 // Deeper replies would leave no room for text; the line above each names its parent.
 const MAXIMUM_INDENT_DEPTH = 2;
@@ -36,26 +37,40 @@ export const CommentRow = memo(function CommentRow({
   const { author, depth, parentAuthorName } = comment;
   const marginLeft = Math.min(depth, MAXIMUM_INDENT_DEPTH) * INDENT_WIDTH;
   return (
-    <Row isTopAligned gap="xs" style={[styles.row, { marginLeft }]}>
-      <Touchable
-        aria-label={author.name}
-        onPress={() => navigation.navigate('Profile', { userId: author.id })}
-        style={styles.avatar}
-      >
-        <Avatar user={author} size={depth ? 30 : 36} />
-      </Touchable>
-      <View style={styles.content}>
-        <Text variant="control" numberOfLines={1}>
-          {author.name}
-        </Text>
-        {depth > 0 && (
-          <Row gap="xs">
-            <Icon icon={CornerDownRight} color="textMuted" size={13} />
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.shrinking}>
-              {parentAuthorName ?? t('stories.comments.hiddenParent')}
+    <View style={[styles.comment, { marginLeft }]}>
+      <Row gap="xs">
+        <Touchable
+          onPress={() => navigation.navigate('Profile', { userId: author.id })}
+          style={styles.author}
+        >
+          <Avatar user={author} size={AVATAR_SIZE} />
+          <View style={styles.shrinking}>
+            <Text variant="control" numberOfLines={1}>
+              {author.name}
             </Text>
-          </Row>
-        )}
+            {depth > 0 && (
+              <Row gap="xs">
+                <Icon icon={CornerDownRight} color="textMuted" size={13} />
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={1}
+                  style={styles.shrinking}
+                >
+                  {parentAuthorName ?? t('stories.comments.hiddenParent')}
+                </Text>
+              </Row>
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          icon={Ellipsis}
+          variant="plain"
+          label={t('stories.comments.menu', { name: author.name })}
+          onPress={() => onOpenMenu(comment)}
+        />
+      </Row>
+      <View style={styles.content}>
         <Text selectable>{comment.text}</Text>
         <Row gap="md" style={styles.actions}>
           <Text variant="metadata" numberOfLines={1} style={styles.shrinking}>
@@ -70,25 +85,20 @@ export const CommentRow = memo(function CommentRow({
           />
         </Row>
       </View>
-      <IconButton
-        icon={Ellipsis}
-        variant="plain"
-        label={t('stories.comments.menu', { name: author.name })}
-        onPress={() => onOpenMenu(comment)}
-      />
-    </Row>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
-  avatar: {
-    width: sizes.hitArea,
-    height: sizes.hitArea,
+  comment: { paddingTop: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  author: {
+    flex: 1,
+    minHeight: sizes.hitArea,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: spacing.sm,
   },
-  content: { flex: 1, paddingTop: spacing.xs },
+  content: { paddingLeft: AVATAR_SIZE + spacing.sm, paddingRight: spacing.md },
   actions: { marginTop: -6 },
   shrinking: { flexShrink: 1 },
 });
