@@ -32,6 +32,7 @@ TEXT_TAGS = {"ele", "name", "desc", "sym"}
 
 
 class GpxErrorCode(StrEnum):
+    EMPTY = "gpx_empty"
     NOT_GPX = "gpx_not_gpx"
     TRUNCATED = "gpx_truncated"
     MALFORMED = "gpx_malformed"
@@ -78,8 +79,8 @@ class GpxCollector:
         self._text_chunks: list[str] | None = None
 
     def doctype(self, name: str | None, _public_id: str | None, _system_id: str | None) -> None:
-        if (name or "").lower() == "html":
-            raise GpxError(GpxErrorCode.NOT_GPX, "The file is an HTML page, not GPX")
+        if name != "gpx":
+            raise GpxError(GpxErrorCode.NOT_GPX, f"The document type is {name!r:.40}, not 'gpx'")
         raise GpxError(GpxErrorCode.DOCTYPE, "A GPX file must not have a DOCTYPE declaration")
 
     def start(self, qualified_tag: str, attributes: Mapping[str, str]) -> None:
@@ -199,6 +200,8 @@ def read_gpx(file: IO[bytes] | BufferedIOBase) -> Gpx:
         while chunk := file.read(CHUNK_BYTES):
             parser.feed(chunk)
             tail = tail[-CHUNK_BYTES:] + chunk
+        if not tail:
+            raise GpxError(GpxErrorCode.EMPTY, "The file has 0 bytes")
         # `close` reports a missing end, but also a bare "&" that no semicolon follows.
         is_cut_off = not tail.rstrip().endswith(b"gpx>")
         parser.close()

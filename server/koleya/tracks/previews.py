@@ -5,6 +5,7 @@ import math
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
 from koleya.tracks.gpx import Segment, count_points
 from koleya.tracks.measurements import FloatArray, to_matrix
@@ -14,8 +15,10 @@ OUTLINE_POINT_LIMIT = 90
 OUTLINE_SIZE = 100
 # Douglas-Peucker takes quadratic time on a zigzag, so longer input is sampled first.
 SIMPLIFIER_INPUT_LIMIT = 10_000
-INITIAL_TOLERANCE_DEGREES = 1e-6
-TOLERANCE_GROWTH = 1.5
+MINIMUM_TOLERANCE_DEGREES = 1e-6
+TOLERANCE_STEP = 1.5
+
+LineArray = NDArray[np.object_]
 
 
 def sample_paths(paths: list[FloatArray]) -> list[FloatArray]:
@@ -23,15 +26,26 @@ def sample_paths(paths: list[FloatArray]) -> list[FloatArray]:
     return [np.vstack((path[:-1:stride], path[-1:])) for path in paths]
 
 
+def simplify_lines(lines: LineArray, point_limit: int) -> LineArray:
+    """Go from coarse to fine, because only a pass that keeps many points is slow."""
+    tolerance = max(float(shapely.length(lines).max()), MINIMUM_TOLERANCE_DEGREES)
+    simplified = shapely.simplify(lines, tolerance, preserve_topology=False)
+    while tolerance > MINIMUM_TOLERANCE_DEGREES:
+        tolerance /= TOLERANCE_STEP
+        finer = shapely.simplify(lines, tolerance, preserve_topology=False)
+        if shapely.get_num_coordinates(finer).sum() > point_limit:
+            break
+        simplified = finer
+    return simplified
+
+
 def simplify_paths(paths: list[FloatArray], point_limit: int) -> list[FloatArray]:
     """Reduce `paths` to at most `point_limit` points, keeping their order and their ends."""
     lines = np.array([shapely.LineString(path) for path in paths])
     # Every line keeps two points, so the limit bounds their number. The shortest are dropped.
     lines = lines[np.sort(np.argsort(shapely.length(lines))[-(point_limit // 3) :])]
-    tolerance = INITIAL_TOLERANCE_DEGREES
-    while shapely.get_num_coordinates(lines).sum() > point_limit:
-        lines = shapely.simplify(lines, tolerance, preserve_topology=False)
-        tolerance *= TOLERANCE_GROWTH
+    if shapely.get_num_coordinates(lines).sum() > point_limit:
+        lines = simplify_lines(lines, point_limit)
     return [shapely.get_coordinates(line) for line in lines]
 
 
@@ -61,6 +75,6 @@ def format_outline(paths: list[FloatArray]) -> str:
     projected = [path[:, ::-1] * (longitude_scale, -1) for path in paths]
     points = np.vstack(projected)
     center = (points.min(axis=0) + points.max(axis=0)) / 2
-    extent = max(np.ptp(points, axis=0).max(), INITIAL_TOLERANCE_DEGREES)
+    extent = max(np.ptp(points, axis=0).max(), MINIMUM_TOLERANCE_DEGREES)
     scaled = [((path - center) / extent + 0.5) * OUTLINE_SIZE for path in projected]
     return "".join("M" + "L".join(f"{round(x)} {round(y)}" for x, y in path) for path in scaled)

@@ -95,7 +95,6 @@ def test_read_gpx_ignores_known_names_inside_extensions():
 @pytest.mark.parametrize(
     "content",
     [
-        b"",
         b"\xff\xd8\xff\xe0\x00\x10JFIF\x00",
         b"OziExplorer Track Point File Version 2.1\r\n",
         b"<kml><Document/></kml>",
@@ -104,6 +103,10 @@ def test_read_gpx_ignores_known_names_inside_extensions():
 )
 def test_read_gpx_refuses_other_formats(content):
     assert get_error_code(content) == "gpx_not_gpx"
+
+
+def test_read_gpx_reports_empty_file():
+    assert get_error_code(b"") == "gpx_empty"
 
 
 def test_read_gpx_reports_truncation_at_every_offset_after_root():

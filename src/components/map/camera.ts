@@ -14,6 +14,7 @@ export const DEFAULT_CENTER: GeoPoint = { lat: 55.76, lng: 37.62 };
 const MINIMUM_ZOOM = 2;
 const MAXIMUM_ZOOM = 18;
 const BOUNDS_PADDING_FACTOR = 1.3;
+const TOP_MARGIN_FRACTION = 0.4;
 
 export interface Size {
   width: number;
@@ -29,6 +30,12 @@ export interface Camera {
 
 export function getWorldSize({ zoom }: Camera): number {
   return TILE_SIZE * 2 ** zoom;
+}
+
+/** Leaves room for the controls that cover the top of a map. */
+export function addTopMargin(bounds: GeoBounds): GeoBounds {
+  const margin = (bounds.north - bounds.south) * TOP_MARGIN_FRACTION;
+  return { ...bounds, north: Math.min(bounds.north + margin, 90) };
 }
 
 export function clampZoom(zoom: number): number {

@@ -77,6 +77,7 @@ export const tracks = {
     fileUnreadable: "Couldn't open this file. Save it to the phone and choose it again.",
   },
   errors: {
+    gpx_empty: 'This file is empty. Export or download it again.',
     gpx_not_gpx: "This isn't a GPX file. Export the track from your navigator as GPX.",
     gpx_truncated: 'This file is cut off before its end. Export or download it again.',
     gpx_malformed: 'The markup of this file is damaged. Export the track again.',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import type { MapMarker } from '../../adapters/map';
 import type { TrackDetail, TrackWaypoint } from '../../api/generated';
+import { addTopMargin } from '../../components/map/camera';
 import { createFlagMarker } from '../../components/map/LocationField';
 import { SchematicMap } from '../../components/map/SchematicMap';
 import { type GeoPoint, getBounds } from '../../lib/geo';
@@ -23,6 +24,8 @@ interface TrackMapProps {
   track: Pick<TrackDetail, 'preview' | 'waypoints'>;
   /** Enables panning and zooming, and shows the waypoints. */
   isInteractive?: boolean;
+  /** Keeps the line clear of buttons that lie over the top of the map. */
+  hasTopControls?: boolean;
   /** The camera centres on this waypoint instead of the whole line. */
   selectedWaypoint?: TrackWaypoint;
   onSelectWaypoint?: (waypoint: TrackWaypoint) => void;
@@ -32,6 +35,7 @@ interface TrackMapProps {
 export function TrackMap({
   track: { preview, waypoints },
   isInteractive,
+  hasTopControls,
   selectedWaypoint,
   onSelectWaypoint,
 }: TrackMapProps): ReactElement {
@@ -39,6 +43,9 @@ export function TrackMap({
   const { MapView: OnlineMap } = useAdapters();
   const MapView = useIsOnline() ? OnlineMap : SchematicMap;
   const points = useMemo(() => preview.flat(), [preview]);
+  const bounds = selectedWaypoint
+    ? getBounds([selectedWaypoint])
+    : getBounds(points, MINIMUM_SPAN_DEGREES);
 
   function createEndMarker(kind: 'start' | 'finish', point: GeoPoint | undefined): MapMarker[] {
     const label = t(`tracks.map.${kind}`);
@@ -63,9 +70,7 @@ export function TrackMap({
     <MapView
       label={t('tracks.map.label')}
       isInteractive={isInteractive}
-      bounds={
-        selectedWaypoint ? getBounds([selectedWaypoint]) : getBounds(points, MINIMUM_SPAN_DEGREES)
-      }
+      bounds={hasTopControls ? addTopMargin(bounds) : bounds}
       lines={preview}
       markers={[
         ...createEndMarker('finish', points[points.length - 1]),

@@ -82,12 +82,9 @@ function TrackDetails({ track, isDownloaded, onRefresh }: TrackDetailsProps): Re
               <TrackMenu track={track} />
             </>
           }
-          tags={
-            isDownloaded && <Tag icon={CircleCheck} tone="overlayLight" label={t('tracks.saved')} />
-          }
         >
           <View style={styles.map}>
-            <TrackMap track={track} />
+            <TrackMap track={track} hasTopControls />
           </View>
         </DetailHero>
         <OfflineNotice />
@@ -98,6 +95,7 @@ function TrackDetails({ track, isDownloaded, onRefresh }: TrackDetailsProps): Re
         </Stack>
         <TrackStats track={track} />
         <Row isWrapping>
+          {isDownloaded && <Tag icon={CircleCheck} tone="accent" label={t('tracks.saved')} />}
           {track.vehicleTypes.map(type => (
             <Tag key={type} icon={vehicleIcons[type]} label={t(`common.vehicleTypes.${type}`)} />
           ))}

@@ -54,6 +54,8 @@ interface PlacesDrawerProps {
   /** The drawer's height at each `DrawerIndex`. */
   snapPoints: number[];
   index: number;
+  /** Opens the drawer fully, for content that does not fit half of it. */
+  isExpansionRequested: boolean;
   onChange: (index: number) => void;
   children: ReactNode;
 }
@@ -63,6 +65,7 @@ export function PlacesDrawer({
   title,
   snapPoints,
   index,
+  isExpansionRequested,
   onChange,
   children,
 }: PlacesDrawerProps): ReactElement {
@@ -73,7 +76,7 @@ export function PlacesDrawer({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel=""
-        index={DrawerIndex.half}
+        index={isExpansionRequested ? DrawerIndex.expanded : DrawerIndex.half}
         snapPoints={snapPoints}
         animateOnMount={false}
         enableDynamicSizing={false}

@@ -97,6 +97,7 @@ export function PlacesScreen(): ReactElement {
         title={listedPlaces ? t('places.count', { count: listedPlaces.length }) : t('places.title')}
         snapPoints={snapPoints}
         index={drawerIndex}
+        isExpansionRequested={!places && directory.isError}
         onChange={setDrawerIndex}
       >
         <PagedList

@@ -1,24 +1,17 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { useRegions } from '../../../api/useRegions';
-import { DEFAULT_CENTER } from '../../../components/map/camera';
+import { addTopMargin, DEFAULT_CENTER } from '../../../components/map/camera';
 import { type GeoBounds, type GeoPoint, getBounds } from '../../../lib/geo';
 import { useCurrentUser } from '../../../store/hooks';
 
 const REGION_SPAN_DEGREES = 3;
 const MINIMUM_SPAN_DEGREES = 0.002;
 const EPSILON_DEGREES = 1e-7;
-// The search field and the chips cover the top of the map.
-const TOP_MARGIN_FRACTION = 0.4;
 
 export interface PlacesCamera {
   bounds: GeoBounds;
   fitPoints: (points: GeoPoint[]) => void;
-}
-
-function addTopMargin(bounds: GeoBounds): GeoBounds {
-  const margin = (bounds.north - bounds.south) * TOP_MARGIN_FRACTION;
-  return { ...bounds, north: Math.min(bounds.north + margin, 85) };
 }
 
 /** Starts on the user's regions. */
