@@ -7,7 +7,7 @@ const nativeModule = { pick: jest.fn(), keepLocalCopy: jest.fn() };
 const LOCAL_URI = 'file:///caches/1/document';
 
 function pickDocument() {
-  return require('./documents').documents.pickDocument({ maximumBytes: 1_000 });
+  return jest.requireActual('./documents').documents.pickDocument({ maximumBytes: 1_000 });
 }
 
 describe.each([
