@@ -17,9 +17,11 @@ export function getDatabaseUrl(suffix) {
 }
 
 export function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap(directory => ['chromium', 'chromium-browser'].map(name => path.join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  // The headless shell opens a context in about half the time of the full browser.
+  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser'].flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
