@@ -98,6 +98,22 @@ test('a rider edits the checklist and resets it for a new trip', async ({ openAp
   await expect(page.getByText('0 of 20 packed')).toBeVisible();
 });
 
+test('an entry dated 1 March at 00:30 in UTC+12 is 1 March in other time zones', async ({
+  openApp,
+}) => {
+  const rider = await createRider();
+  const path = `/garage/${(await createVehicle(rider)).id}`;
+  const page = await openApp(rider, null, { timezoneId: 'Asia/Kamchatka' });
+  await page.clock.setSystemTime('2024-03-01T00:30:00+12:00');
+  await page.goto(`${path}/service?jobCodes=repair`);
+  await getButton(page, 'Save').click();
+  await expect.poll(() => listSavedEntries(rider)).toHaveLength(1);
+  for (const timezoneId of ['Europe/Kaliningrad', 'America/Caracas']) {
+    const otherPage = await openApp(rider, path, { timezoneId });
+    await expect(getButton(otherPage, /^Repair/)).toContainText('1 Mar 2024');
+  }
+});
+
 for (const [locale, { garage }] of Object.entries({ en, ru })) {
   test(`the service entry needs no scrolling at 360 x 640 in ${locale}`, async ({ openApp }) => {
     const rider = await createRider();

@@ -2,5 +2,5 @@ import { captureScreen } from '../support/screenshots';
 
 captureScreen('rules', {
   path: '/rules',
-  prepare: page => page.getByRole('button', { name: /^3\. / }).click(),
+  prepare: page => page.getByRole('button', { name: /^03/ }).click(),
 });

@@ -56,6 +56,11 @@ export const ridingRules = {
           reason:
             'Chasing a faster rider takes you into obstacles that you have had no time to read. Look over a blind crest on foot, take slopes straight up or down, and ask for help or a detour when in doubt.',
         },
+        roadCrossing: {
+          title: 'Stop and look for yourself at every road or railway',
+          reason:
+            'The gap that was enough for the rider ahead may be gone for you, and drivers do not expect anyone to come out of the forest. Stop fully and cross at a right angle; the group will wait on the other side. Cross railways only at level crossings.',
+        },
         lost: {
           title: 'If you lose the group, stay where you are',
           reason:

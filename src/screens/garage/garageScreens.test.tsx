@@ -93,6 +93,22 @@ test('switching a job off sends an interval of 0', async () => {
   expect(server.listRequests(route)[0].body).toEqual({ intervals: { gearbox: 0 } });
 });
 
+test.each([
+  ['an entry', '/garage/moose/service/entry-1', ['Delete entry'], 'DELETE /garage/entries/entry-1'],
+  [
+    'a vehicle',
+    '/garage/moose',
+    ['More actions', 'Delete vehicle'],
+    'DELETE /garage/vehicles/moose',
+  ],
+])('%s is deleted after confirmation', async (_, path, buttonNames, route) => {
+  const { server } = await renderGarage(path, { [route]: null });
+  for (const name of [...buttonNames, 'Delete']) {
+    await press(name);
+  }
+  expect(server.listRequests(route)).toHaveLength(1);
+});
+
 test('the log is exported as CSV', async () => {
   const { adapters } = await renderGarage('/garage/moose');
   await press('More actions');

@@ -1,3 +1,4 @@
+import type { JobCode } from '../../api/generated';
 import { ChecklistScreen } from './checklist/ChecklistScreen';
 import { EditVehicleScreen, NewVehicleScreen } from './editor/VehicleEditorScreens';
 import { JOB_CODES } from './jobTypes';
@@ -19,7 +20,8 @@ export const garageScreens = {
     linking: {
       path: 'garage/:vehicleId/service',
       parse: {
-        jobCodes: (text: string) => JOB_CODES.filter(code => text.split(',').includes(code)),
+        jobCodes: (text: string): JobCode[] =>
+          JOB_CODES.filter(code => text.split(',').includes(code)),
       },
     },
   },

@@ -16,7 +16,6 @@ export function RuleRow({ number, title, reason }: Rule): ReactElement {
   return (
     <>
       <Touchable
-        aria-label={`${number}. ${title}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}

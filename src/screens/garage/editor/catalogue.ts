@@ -4,6 +4,7 @@ import { matchesQuery } from '../../../lib/search';
 
 export interface VehicleModel {
   id: string;
+  make: string;
   /** The make and the model. */
   name: string;
   type: VehicleType;
@@ -16,13 +17,14 @@ export const VEHICLE_MODELS: VehicleModel[] = catalogueData.groups
     Object.entries<string[] | undefined>(modelsByMake).flatMap(([make, models = []]) =>
       models.map(model => ({
         id: `${make} ${model}`.toLowerCase().replace(/ /g, '-'),
+        make,
         name: `${make} ${model}`,
         type: type as VehicleType,
         meter: meter as Meter,
       })),
     ),
   )
-  .sort((first, second) => (first.id < second.id ? -1 : 1));
+  .sort((first, second) => first.make.localeCompare(second.make));
 
 /** Adds the Russian spellings, and the name without separators for queries such as "canam". */
 function getSearchText({ name }: VehicleModel): string {

@@ -63,7 +63,9 @@ export function ServiceEntryEditor({
   }
 
   async function confirmReadingOrder(savedFields: EntryFields): Promise<boolean> {
-    const conflict = findConflictingEntry(otherEntries, savedFields);
+    const isMoved =
+      savedFields.date !== initialFields.date || savedFields.reading !== initialFields.reading;
+    const conflict = (isNew || isMoved) && findConflictingEntry(otherEntries, savedFields);
     return (
       !conflict ||
       confirm({
