@@ -11,6 +11,7 @@ from koleya.core.database import Row
 from koleya.core.dependencies import ReadSession, WriteSession
 from koleya.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit, Page, PageContent
 from koleya.core.search import SearchQuery
+from koleya.trips.cleanup import cancel_club_trips
 
 router = APIRouter(prefix="/clubs", tags=["clubs"])
 
@@ -57,6 +58,7 @@ async def update_club(
 @router.delete("/{id}", status_code=204, tags=["chats", "trips"])
 async def delete_club(viewer: CurrentViewer, session: WriteSession, id: UUID) -> None:
     club = await service.lock_owned_club(session, viewer.id, id)
+    await cancel_club_trips(session, id)
     await service.delete_club(session, club)
 
 

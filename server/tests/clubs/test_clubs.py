@@ -2,6 +2,8 @@ from uuid import uuid4
 
 from tests.builders.clubs import add_member, build_club, create_club, get_club, join_club
 from tests.builders.media import upload_photo
+from tests.builders.chats import create_message
+from tests.builders.trips import create_trip, get_trip
 from tests.builders.users import KAMCHATKA_ID
 
 
@@ -87,3 +89,14 @@ async def test_list_clubs_pages_across_own_and_other_clubs(owner, rider):
     first_page = (await rider.get("/clubs", params={"limit": 1})).json()
     other_ids = await rider.list_ids("/clubs", cursor=first_page["nextCursor"])
     assert other_ids == (await rider.list_ids("/clubs"))[1:]
+
+
+async def test_list_clubs_counts_unread_chat_messages(resources, owner, club, member):
+    await create_message(resources, owner, club["id"])
+    assert [item["unreadCount"] for item in await member.list_items("/clubs")] == [1]
+
+
+async def test_delete_club_cancels_its_future_trips(owner, club):
+    trip = await create_trip(owner, visibility="club", clubId=club["id"])
+    await owner.delete(f"/clubs/{club['id']}")
+    assert (await get_trip(owner, trip))["status"] == "cancelled"

@@ -17,6 +17,7 @@ from koleya.core.database import Row
 from koleya.core.dependencies import ReadSession, WriteSession
 from koleya.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit, Page, PageContent
 from koleya.core.search import SearchQuery
+from koleya.trips.cleanup import remove_user_from_club_trips
 
 router = APIRouter(prefix="/{id}")
 
@@ -34,6 +35,7 @@ async def join_club(
 @router.delete("/membership", status_code=204, tags=["chats", "trips"])
 async def leave_club(viewer: CurrentViewer, session: WriteSession, id: UUID) -> None:
     await membership.leave_club(session, viewer.id, id)
+    await remove_user_from_club_trips(session, id, viewer.id)
 
 
 @router.get("/members", response_model=Page[ClubMember])
@@ -55,6 +57,7 @@ async def remove_club_member(
     viewer: CurrentViewer, session: WriteSession, id: UUID, user_id: UserId
 ) -> None:
     await membership.remove_member(session, viewer.id, id, user_id)
+    await remove_user_from_club_trips(session, id, user_id)
 
 
 @router.put("/members/{userId}/role", status_code=204)
@@ -109,6 +112,7 @@ async def ban_club_user(
     viewer: CurrentViewer, session: WriteSession, id: UUID, user_id: UserId
 ) -> None:
     await membership.ban_user(session, viewer.id, id, user_id)
+    await remove_user_from_club_trips(session, id, user_id)
 
 
 @router.delete("/bans/{userId}", status_code=204)
