@@ -9,6 +9,7 @@ from koleya.media.storage import MediaStorage
 def create_dev_adapters(settings: Settings) -> Adapters:
     return Adapters(
         call_in_gateway=FakeCallInGateway(),
+        mailer=None,
         media_storage=MediaStorage(get_media_directory(settings)),
         weather_source=FakeWeatherSource(),
     )

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from koleya.auth.gateway import CallInGateway
+from koleya.core.mail import Mailer
 from koleya.media.storage import MediaStorage
 from koleya.weather.source import WeatherSource
 
@@ -10,6 +11,8 @@ class Adapters:
     """The implementations of outside services that an entry point hands in."""
 
     call_in_gateway: CallInGateway
+    # None when SMTP is not configured.
+    mailer: Mailer | None
     media_storage: MediaStorage
     # None when no forecast server is configured.
     weather_source: WeatherSource | None

@@ -10,6 +10,7 @@ from koleya.core.resources import Resources, create_celery
 from koleya.core.settings import Settings
 from koleya.core.tasks import Task, get_task_name
 from koleya.media.tasks import delete_unreferenced_media
+from koleya.moderation.tasks import send_moderation_digest
 from koleya.notifications.tasks import deliver_notification
 from koleya.trips.tasks import remind_guides, remind_riders
 
@@ -20,6 +21,11 @@ def list_tasks(adapters: Adapters) -> list[Task]:
         Task(remind_guides, interval=timedelta(hours=1)),
         Task(delete_expired_sign_in_records, interval=timedelta(hours=1)),
         Task(deliver_notification),
+        Task(
+            send_moderation_digest,
+            interval=timedelta(hours=1),
+            dependencies={"mailer": adapters.mailer},
+        ),
         Task(
             delete_unreferenced_media,
             interval=timedelta(hours=1),

@@ -7,6 +7,7 @@ from pydantic_settings import NoDecode
 
 from koleya.adapters import Adapters
 from koleya.auth.gateway import WebhookCallInGateway
+from koleya.core.mail import SmtpMailer, SmtpSettings
 from koleya.core.phones import Phone
 from koleya.core.settings import MINIMUM_SECRET_LENGTH, Settings
 from koleya.media.storage import MediaStorage
@@ -15,7 +16,7 @@ from koleya.weather.open_meteo import OpenMeteoSource
 MINIMUM_DISTINCT_SECRET_CHARACTERS = 10
 
 
-class ProductionSettings(Settings):
+class ProductionSettings(SmtpSettings, Settings):
     call_in_secret: SecretStr = Field(min_length=MINIMUM_SECRET_LENGTH)
     call_in_numbers: Annotated[list[Phone], NoDecode] = Field(min_length=1)
     media_directory: DirectoryPath
@@ -37,6 +38,7 @@ class ProductionSettings(Settings):
 def create_production_adapters(settings: ProductionSettings) -> Adapters:
     return Adapters(
         call_in_gateway=WebhookCallInGateway(settings.call_in_numbers, settings.call_in_secret),
+        mailer=SmtpMailer(settings) if settings.smtp_host else None,
         media_storage=MediaStorage(settings.media_directory),
         weather_source=OpenMeteoSource(str(settings.weather_url)) if settings.weather_url else None,
     )

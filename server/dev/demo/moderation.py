@@ -68,7 +68,9 @@ async def seed_decisions(context: DemoContext) -> None:
     spammer = await create_offender(context, "loans", "Fast Loans", "+79000000092")
     request = ClubCreate(name="Loans for riders, no checks", region_id=context.leningrad.id)
     club = await create_club(session, spammer.id, request)
-    report_id = await send_report(context, "timur", ReportTargetType.CLUB, club.id, ReportReason.SPAM)
+    report_id = await send_report(
+        context, "timur", ReportTargetType.CLUB, club.id, ReportReason.SPAM
+    )
     await decide_report(session, moderator_id, report_id, DecisionAction.REMOVE, "Advertising")
     await suspend_user(session, moderator_id, spammer.id, "Posts advertising again after a warning")
 

@@ -4,7 +4,7 @@ from aiosmtplib import SMTPException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import EmailStr, NameEmail, SecretStr, model_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SMTP_TIMEOUT_SECONDS = 20
 
@@ -19,6 +19,8 @@ class Mailer(Protocol):
 
 class SmtpSettings(BaseSettings):
     """Mail is off while `smtp_host` is unset."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     smtp_host: str | None = None
     smtp_port: int = 587

@@ -13,14 +13,14 @@ from koleya.clubs.news import delete_news
 from koleya.clubs.service import delete_club
 from koleya.core.models import Base
 from koleya.core.resources import Session
+from koleya.market.models import Listing
+from koleya.market.service import delete_listing
 from koleya.media.service import clear_media_references
 from koleya.moderation.models import ReportTargetType
 from koleya.notifications.service import NotificationKind, notify_users
 from koleya.places.models import Place, PlaceReview
 from koleya.places.reviews import delete_place_review
 from koleya.places.service import delete_place
-from koleya.market.models import Listing
-from koleya.market.service import delete_listing
 from koleya.stories.comments import delete_comment
 from koleya.stories.models import Comment, Story
 from koleya.stories.service import delete_story

@@ -53,7 +53,9 @@ async def resolve_reports(
     session: Session, target_type: ReportTargetType, target_id: UUID
 ) -> Sequence[Report]:
     """Close the target's open reports, release their photos and notify each reporter once."""
-    statement = select(Report).filter_by(target_type=target_type, target_id=target_id).where(IS_OPEN)
+    statement = (
+        select(Report).filter_by(target_type=target_type, target_id=target_id).where(IS_OPEN)
+    )
     reports = (await session.scalars(statement.order_by(Report.id).with_for_update())).all()
     for report in reports:
         report.resolved_at = get_utc_now()

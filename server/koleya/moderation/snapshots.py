@@ -13,11 +13,11 @@ from koleya.clubs.models import Club, ClubNews, ClubRole, Membership
 from koleya.core.database import Row, fetch_row
 from koleya.core.errors import NotFoundError
 from koleya.core.resources import Session
+from koleya.market import access as market_access
+from koleya.market.models import Listing
 from koleya.moderation.models import ReportTargetType
 from koleya.places import access as place_access
 from koleya.places.models import Place, PlaceReview
-from koleya.market import access as market_access
-from koleya.market.models import Listing
 from koleya.stories import access as story_access
 from koleya.stories.models import Comment, Story
 from koleya.tracks import access as track_access
@@ -115,7 +115,9 @@ SNAPSHOTS = {
     ReportTargetType.STORY: select_snapshot(
         Story.id, Story.author_id, title="", text=Story.caption, photo_urls=Story.photo_urls
     ).where(story_access.IS_VISIBLE),
-    ReportTargetType.COMMENT: select_snapshot(Comment.id, Comment.author_id, title="", text=Comment.text)
+    ReportTargetType.COMMENT: select_snapshot(
+        Comment.id, Comment.author_id, title="", text=Comment.text
+    )
     .join_from(Comment, Story)
     .where(story_access.IS_VISIBLE, story_access.IS_COMMENT_VISIBLE),
     ReportTargetType.LISTING: select_snapshot(

@@ -40,7 +40,9 @@ TRACKS = SubmissionType(
 )
 PLACES = SubmissionType(
     model=Place,
-    get_target=lambda place: Target(ReportTargetType.PLACE, place.id, place.name, place.proposed_by),
+    get_target=lambda place: Target(
+        ReportTargetType.PLACE, place.id, place.name, place.proposed_by
+    ),
     approve_record=approve_place,
     reject_record=reject_place,
     approved_kind=NotificationKind.PLACE_APPROVED,

@@ -1,8 +1,8 @@
 from uuid import uuid4
 
+from tests.builders.chats import create_message
 from tests.builders.clubs import add_member, build_club, create_club, get_club, join_club
 from tests.builders.media import upload_photo
-from tests.builders.chats import create_message
 from tests.builders.trips import create_trip, get_trip
 from tests.builders.users import KAMCHATKA_ID
 

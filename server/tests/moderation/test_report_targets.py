@@ -7,11 +7,11 @@ import pytest
 from koleya.moderation.models import ReportTargetType
 from tests.builders.chats import create_message, open_direct_chat
 from tests.builders.clubs import create_club, create_news
+from tests.builders.market import create_listing
 from tests.builders.media import list_referenced_urls, upload_photo
 from tests.builders.moderation import create_report, remove_content, send_report
 from tests.builders.notifications import list_notification_kinds
 from tests.builders.places import create_approved_place, review_place
-from tests.builders.market import create_listing
 from tests.builders.stories import create_comment, create_story
 from tests.builders.tracks import create_approved_track
 from tests.builders.trips import create_completed_trip, create_trip, review_trip

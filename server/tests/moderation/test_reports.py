@@ -5,7 +5,6 @@ import pytest
 from sqlalchemy import select
 
 from koleya.trips.models import GuideRank
-
 from tests.builders.chats import create_message, open_direct_chat
 from tests.builders.clubs import create_club, create_news
 from tests.builders.moderation import create_report, dismiss_report, remove_content, send_report
@@ -50,7 +49,9 @@ async def test_report_returns_404_for_news_of_closed_club(author, rider):
 
 
 async def test_report_returns_404_for_pending_track(author, rider):
-    assert (await send_report(rider, "track", (await create_track(author))["id"])).status_code == 404
+    assert (
+        await send_report(rider, "track", (await create_track(author))["id"])
+    ).status_code == 404
 
 
 async def test_report_keeps_content_as_it_was_before_edit(moderator, author, trip, report_id):
@@ -72,7 +73,9 @@ async def test_removal_resolves_report_of_content_that_author_deleted(moderator,
     assert await moderator.list_ids("/moderation/reports") == []
 
 
-async def test_dismissal_keeps_content_and_does_not_notify_author(moderator, author, trip, report_id):
+async def test_dismissal_keeps_content_and_does_not_notify_author(
+    moderator, author, trip, report_id
+):
     await dismiss_report(moderator, report_id)
     assert (await get_trip(author, trip))["title"] == "Original title"
     assert await list_notification_kinds(author) == []
@@ -95,7 +98,9 @@ async def test_removal_returns_409_after_dismissal(moderator, report_id):
     assert (await remove_content(moderator, report_id)).json()["code"] == "already_decided"
 
 
-async def test_removal_of_trip_tells_participants_it_is_cancelled(moderator, guide, trip, report_id):
+async def test_removal_of_trip_tells_participants_it_is_cancelled(
+    moderator, guide, trip, report_id
+):
     await join_trip(guide, trip)
     await remove_content(moderator, report_id)
     assert await list_notification_kinds(guide) == ["trip_cancelled"]
@@ -103,7 +108,9 @@ async def test_removal_of_trip_tells_participants_it_is_cancelled(moderator, gui
 
 async def list_ranks(resources):
     async with resources.open_read_session() as session:
-        return (await session.execute(select(GuideRank.completed_trips, GuideRank.avg_rating))).all()
+        return (
+            await session.execute(select(GuideRank.completed_trips, GuideRank.avg_rating))
+        ).all()
 
 
 async def test_removal_of_completed_trip_recomputes_rank(resources, moderator, author, rider):
