@@ -18,7 +18,7 @@ import { useToast } from '../../../components/Toast';
 import { UserRow } from '../../../components/UserRow';
 import { formatAge } from '../../../lib/dates';
 import { spacing } from '../../../theme/tokens';
-import { useConfirmedRequest } from '../useConfirmedRequest';
+import { useConfirmedRequest } from '../../../components/useConfirmedRequest';
 
 interface RequestCardProps {
   clubId: string;

@@ -11,7 +11,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { formatShortDate } from '../../../lib/dates';
 import { JoinClubButton } from '../JoinClubButton';
-import { useConfirmedRequest } from '../useConfirmedRequest';
+import { useConfirmedRequest } from '../../../components/useConfirmedRequest';
 import type { Section } from './sections';
 
 interface ClubActionBarProps {

@@ -18,7 +18,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useCurrentUser } from '../../../store/hooks';
-import { useConfirmedRequest } from '../useConfirmedRequest';
+import { useConfirmedRequest } from '../../../components/useConfirmedRequest';
 
 interface ClubMenuProps {
   club: ClubDetail;

@@ -19,7 +19,7 @@ import { IconButton } from '../../../components/IconButton';
 import { UserRow } from '../../../components/UserRow';
 import { formatShortDate } from '../../../lib/dates';
 import { RoleTag } from '../RoleTag';
-import { useConfirmedRequest } from '../useConfirmedRequest';
+import { useConfirmedRequest } from '../../../components/useConfirmedRequest';
 
 const ACTION_STYLES = {
   appoint: { icon: Shield, isDestructive: false },

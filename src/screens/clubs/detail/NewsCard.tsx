@@ -15,7 +15,7 @@ import { Text } from '../../../components/Text';
 import { UserRow } from '../../../components/UserRow';
 import { formatAge } from '../../../lib/dates';
 import { spacing } from '../../../theme/tokens';
-import { useConfirmedRequest } from '../useConfirmedRequest';
+import { useConfirmedRequest } from '../../../components/useConfirmedRequest';
 
 export const NewsCard = memo(function NewsCard({ news }: { news: ClubNewsItem }): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useConfirm } from '../../components/ConfirmDialog';
-import { useToast } from '../../components/Toast';
+import { useConfirm } from './ConfirmDialog';
+import { useToast } from './Toast';
 
 type Question = Parameters<ReturnType<typeof useConfirm>>[0];
 type SendRequest = () => Promise<{ error?: unknown }>;

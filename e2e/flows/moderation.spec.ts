@@ -1,0 +1,57 @@
+import { expect, getButton, test } from '../support/fixtures';
+import { createRider, signIn, TEST_LOGINS } from '../support/riders';
+import { GPX_TEXT } from '../support/tracks';
+
+/** Tests share the queue, and the list renders only the cards near the viewport. */
+async function pressInQueue(page, name) {
+  await expect(async () => {
+    await page.mouse.move(195, 500);
+    await page.mouse.wheel(0, 400);
+    await getButton(page, name).click({ timeout: 1_000 });
+  }).toPass();
+}
+
+test('acceptance 10: an uploaded track is public only after a moderator approves it', async ({
+  openApp,
+}) => {
+  const title = 'Valdai ridge run';
+  const author = await createRider();
+  await author.api.postForm('/tracks', {
+    title,
+    regionId: author.user.regionIds[0],
+    vehicleTypes: 'atv',
+    file: new File([GPX_TEXT], 'valdai.gpx'),
+  });
+  const page = await openApp(await createRider(), '/tracks');
+  await page.getByRole('searchbox').fill(title);
+  await expect(page.getByRole('heading', { name: /Nothing found|No tracks/ })).toBeVisible();
+
+  const moderatorPage = await openApp(await signIn(TEST_LOGINS.moderator), '/moderation');
+  await pressInQueue(moderatorPage, `Approve: ${title}`);
+  await expect(moderatorPage.getByRole('alert')).toHaveText('Approved and published');
+
+  await page.reload();
+  await page.getByRole('searchbox').fill(title);
+  await expect(getButton(page, new RegExp(title))).toBeVisible();
+});
+
+test('a moderator removes a reported club, and its owner is told why', async ({ openApp }) => {
+  const owner = await createRider();
+  const club = await owner.api.post('/clubs', {
+    name: 'Casino bonus',
+    regionId: owner.user.regionIds[0],
+  });
+  const reporter = await createRider();
+  await reporter.api.post('/reports', { targetType: 'club', targetId: club.id, reason: 'spam' });
+
+  const page = await openApp(await signIn(TEST_LOGINS.moderator), '/moderation');
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await pressInQueue(page, 'Remove: Casino bonus');
+  await page.getByRole('radio', { name: 'Advertising' }).click();
+  await getButton(page, 'Remove').click();
+  await expect(page.getByRole('alert')).toHaveText('Removed');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  const { items } = await owner.api.get('/notifications');
+  expect(items).toMatchObject([{ kind: 'content_removed', detail: 'Advertising' }]);
+});

@@ -1,0 +1,6 @@
+import { HasLength, textLimits } from '../../lib/validation';
+
+export class ReasonForm {
+  @HasLength(1, textLimits.short, 'moderation.reason.invalid')
+  reason = '';
+}
