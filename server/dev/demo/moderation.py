@@ -55,7 +55,7 @@ async def seed_open_reports(context: DemoContext) -> None:
     await send_report(context, "olga", listing_type, listing.id, fraud, comment)
     await send_report(
         context,
-        "anna",
+        "dmitry",
         ReportTargetType.TRIP,
         get_demo_id("trip:quarry"),
         ReportReason.DANGER,
