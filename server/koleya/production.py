@@ -16,7 +16,7 @@ from koleya.weather.open_meteo import OpenMeteoSource
 MINIMUM_DISTINCT_SECRET_CHARACTERS = 10
 
 
-class ProductionSettings(SmtpSettings, Settings):
+class ProductionSettings(Settings):
     call_in_secret: SecretStr = Field(min_length=MINIMUM_SECRET_LENGTH)
     call_in_numbers: Annotated[list[Phone], NoDecode] = Field(min_length=1)
     media_directory: DirectoryPath
@@ -36,9 +36,10 @@ class ProductionSettings(SmtpSettings, Settings):
 
 
 def create_production_adapters(settings: ProductionSettings) -> Adapters:
+    smtp_settings = SmtpSettings()
     return Adapters(
         call_in_gateway=WebhookCallInGateway(settings.call_in_numbers, settings.call_in_secret),
-        mailer=SmtpMailer(settings) if settings.smtp_host else None,
+        mailer=SmtpMailer(smtp_settings) if smtp_settings.smtp_host else None,
         media_storage=MediaStorage(settings.media_directory),
         weather_source=OpenMeteoSource(str(settings.weather_url)) if settings.weather_url else None,
     )

@@ -1070,6 +1070,159 @@ const injectedRtkApi = api
           invalidatesTags: ["moderation"],
         },
       ),
+      getQueueCounts: build.query<
+        GetQueueCountsApiResponse,
+        GetQueueCountsApiArg
+      >({
+        query: () => ({ url: `/moderation/counts` }),
+        providesTags: ["moderation"],
+      }),
+      listPendingTracks: build.query<
+        ListPendingTracksApiResponse,
+        ListPendingTracksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/tracks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      listPendingPlaces: build.query<
+        ListPendingPlacesApiResponse,
+        ListPendingPlacesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/places`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      listOpenReports: build.query<
+        ListOpenReportsApiResponse,
+        ListOpenReportsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/decisions`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["moderation"],
+        },
+      ),
+      listSuspendedUsers: build.query<
+        ListSuspendedUsersApiResponse,
+        ListSuspendedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      approveTrack: build.mutation<ApproveTrackApiResponse, ApproveTrackApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/tracks/${encodeURIComponent(String(queryArg.id))}/approve`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["moderation", "tracks"],
+        },
+      ),
+      rejectTrack: build.mutation<RejectTrackApiResponse, RejectTrackApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/tracks/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: "POST",
+          body: queryArg.decisionReason,
+        }),
+        invalidatesTags: ["moderation", "tracks"],
+      }),
+      approvePlace: build.mutation<ApprovePlaceApiResponse, ApprovePlaceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/places/${encodeURIComponent(String(queryArg.id))}/approve`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["moderation", "places"],
+        },
+      ),
+      rejectPlace: build.mutation<RejectPlaceApiResponse, RejectPlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/places/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: "POST",
+          body: queryArg.decisionReason,
+        }),
+        invalidatesTags: ["moderation", "places"],
+      }),
+      dismissReport: build.mutation<
+        DismissReportApiResponse,
+        DismissReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/reports/${encodeURIComponent(String(queryArg.id))}/dismiss`,
+          method: "POST",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      removeReportedContent: build.mutation<
+        RemoveReportedContentApiResponse,
+        RemoveReportedContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/reports/${encodeURIComponent(String(queryArg.id))}/remove`,
+          method: "POST",
+          body: queryArg.decisionReason,
+        }),
+        invalidatesTags: [
+          "moderation",
+          "users",
+          "trips",
+          "chats",
+          "clubs",
+          "stories",
+          "market",
+          "tracks",
+          "places",
+        ],
+      }),
+      suspendUser: build.mutation<SuspendUserApiResponse, SuspendUserApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.decisionReason,
+        }),
+        invalidatesTags: ["moderation", "users"],
+      }),
+      restoreUser: build.mutation<RestoreUserApiResponse, RestoreUserApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation", "users"],
+      }),
       getMyStatistics: build.query<
         GetMyStatisticsApiResponse,
         GetMyStatisticsApiArg
@@ -1857,6 +2010,77 @@ export type CreateReportApiResponse =
   /** status 201 Successful Response */ ReportReceipt;
 export type CreateReportApiArg = {
   reportCreate: ReportCreate;
+};
+export type GetQueueCountsApiResponse =
+  /** status 200 Successful Response */ QueueCounts;
+export type GetQueueCountsApiArg = void;
+export type ListPendingTracksApiResponse =
+  /** status 200 Successful Response */ PagePendingTrack;
+export type ListPendingTracksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPendingPlacesApiResponse =
+  /** status 200 Successful Response */ PagePendingPlace;
+export type ListPendingPlacesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListOpenReportsApiResponse =
+  /** status 200 Successful Response */ PageOpenReport;
+export type ListOpenReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListDecisionsApiResponse =
+  /** status 200 Successful Response */ PageDecisionRecord;
+export type ListDecisionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListSuspendedUsersApiResponse =
+  /** status 200 Successful Response */ PageSuspendedUser;
+export type ListSuspendedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveTrackApiResponse = unknown;
+export type ApproveTrackApiArg = {
+  id: string;
+  body: SubmissionApproval | null;
+};
+export type RejectTrackApiResponse = unknown;
+export type RejectTrackApiArg = {
+  id: string;
+  decisionReason: DecisionReason;
+};
+export type ApprovePlaceApiResponse = unknown;
+export type ApprovePlaceApiArg = {
+  id: string;
+  body: SubmissionApproval | null;
+};
+export type RejectPlaceApiResponse = unknown;
+export type RejectPlaceApiArg = {
+  id: string;
+  decisionReason: DecisionReason;
+};
+export type DismissReportApiResponse = unknown;
+export type DismissReportApiArg = {
+  id: string;
+};
+export type RemoveReportedContentApiResponse = unknown;
+export type RemoveReportedContentApiArg = {
+  id: string;
+  decisionReason: DecisionReason;
+};
+export type SuspendUserApiResponse = unknown;
+export type SuspendUserApiArg = {
+  id: string;
+  decisionReason: DecisionReason;
+};
+export type RestoreUserApiResponse = unknown;
+export type RestoreUserApiArg = {
+  id: string;
 };
 export type GetMyStatisticsApiResponse =
   /** status 200 Successful Response */ AccountStatistics;
@@ -2835,6 +3059,110 @@ export type ReportCreate = {
   reason: ReportReason;
   comment?: string;
 };
+export type QueueCounts = {
+  trackCount: number;
+  placeCount: number;
+  reportCount: number;
+};
+export type PendingTrack = {
+  author: UserSummary | null;
+  description: string;
+  submittedAt: string;
+  id: string;
+  title: string;
+  regionId: string;
+  vehicleTypes: VehicleType[];
+  lengthKm: number;
+  climbMeters: number | null;
+  /** SVG path data in a square of 100 units */
+  outline: string;
+  status: ApprovalStatus;
+  rejectionReason: string;
+  createdAt: string;
+  preview: TrackPoint[][];
+};
+export type PagePendingTrack = {
+  items: PendingTrack[];
+  nextCursor: string | null;
+};
+export type PendingPlace = {
+  author: UserSummary | null;
+  description: string;
+  submittedAt: string;
+  id: string;
+  category: PlaceCategory;
+  name: string;
+  lat: number;
+  lng: number;
+  hours: string;
+  /** 0 with no review */
+  rating: number;
+  address: string;
+  reviewCount: number;
+  status: ApprovalStatus;
+  rejectionReason: string;
+  phone: string;
+  photoUrls: string[];
+};
+export type PagePendingPlace = {
+  items: PendingPlace[];
+  nextCursor: string | null;
+};
+export type OpenReport = {
+  id: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  reason: ReportReason;
+  comment: string;
+  createdAt: string;
+  reporter: UserSummary | null;
+  author: UserSummary | null;
+  contentTitle: string;
+  contentText: string;
+  contentPhotoUrls: string[];
+  /** Open reports of this target; one decision resolves all */
+  reportCount: number;
+  isAuthorSuspended: boolean;
+  canSuspendAuthor: boolean;
+};
+export type PageOpenReport = {
+  items: OpenReport[];
+  nextCursor: string | null;
+};
+export type DecisionAction =
+  "approve" | "reject" | "remove" | "dismiss" | "suspend" | "restore";
+export type DecisionRecord = {
+  id: string;
+  action: DecisionAction;
+  targetType: ReportTargetType;
+  targetTitle: string;
+  reason: string;
+  moderator: UserSummary | null;
+  author: UserSummary | null;
+  createdAt: string;
+};
+export type PageDecisionRecord = {
+  items: DecisionRecord[];
+  nextCursor: string | null;
+};
+export type SuspendedUser = {
+  id: string;
+  name: string;
+  avatarUrl: string | null;
+  suspendedAt: string;
+  reason: string;
+};
+export type PageSuspendedUser = {
+  items: SuspendedUser[];
+  nextCursor: string | null;
+};
+export type SubmissionApproval = {
+  /** The version that the moderator saw; a later edit gives 409 */
+  submittedAt?: string | null;
+};
+export type DecisionReason = {
+  reason: string;
+};
 export type AccountStatistics = {
   /** Published and completed trips, joined or guided */
   tripCount: number;
@@ -3064,6 +3392,20 @@ export const {
   useSavePlaceReviewMutation,
   useDeletePlaceReviewMutation,
   useCreateReportMutation,
+  useGetQueueCountsQuery,
+  useListPendingTracksQuery,
+  useListPendingPlacesQuery,
+  useListOpenReportsQuery,
+  useListDecisionsQuery,
+  useListSuspendedUsersQuery,
+  useApproveTrackMutation,
+  useRejectTrackMutation,
+  useApprovePlaceMutation,
+  useRejectPlaceMutation,
+  useDismissReportMutation,
+  useRemoveReportedContentMutation,
+  useSuspendUserMutation,
+  useRestoreUserMutation,
   useGetMyStatisticsQuery,
   useExportMyDataQuery,
   useGetMeQuery,
