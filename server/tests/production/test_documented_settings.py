@@ -1,5 +1,6 @@
 import re
 
+from koleya.core.mail import SmtpSettings
 from koleya.production import ProductionSettings
 from tests.production.deployment_files import read_repository_file
 
@@ -12,7 +13,8 @@ def list_documented_variables():
 
 
 def list_used_variables():
-    server_variables = {name.upper() for name in ProductionSettings.model_fields}
+    field_names = [*ProductionSettings.model_fields, *SmtpSettings.model_fields]
+    server_variables = {name.upper() for name in field_names}
     deployment = read_repository_file("deploy/compose.yaml")
     return server_variables | UVICORN_VARIABLES | set(re.findall(r"\$\{([A-Z_]+)", deployment))
 
