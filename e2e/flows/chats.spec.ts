@@ -55,7 +55,7 @@ test('a reconnection sends the retry bubble and fetches the missed message', asy
   const page = await openApp(anna, path);
   await page.getByText('No messages yet').waitFor();
   await page.context().setOffline(true);
-  await page.getByText('No connection. Showing the saved copy.').waitFor();
+  await page.getByRole('status').filter({ hasText: 'No connection' }).waitFor();
   await sendText(page, 'Stuck at the ford');
   await getButton(page, 'Not sent. Tap to retry.').waitFor();
   await sendMessages(boris, chatId, ['Where are you?']);
@@ -85,6 +85,8 @@ test('a long thread opens at the bottom, follows new messages and pages upward',
     await page.mouse.wheel(0, -1_000);
     await expect(page.getByText('Checkpoint 1.')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
+  await getButton(page, 'Show latest messages').click();
+  await expect(page.getByText('Finish')).toBeInViewport({ ratio: 1 });
 });
 
 test('a notification arrives live behind the bell and opens its trip', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-import { fillField, getButton } from '../support/fixtures';
+import { expect, fillField, getButton } from '../support/fixtures';
 import { pickPhoto } from '../support/photos';
 import { captureScreen, DETAIL_STATES, getDemoId, LIST_STATES } from '../support/screenshots';
 
@@ -19,6 +19,7 @@ captureScreen('chats-retry', {
       t('chats.message'),
       'The signal is weak here, I will resend the photo from the road',
     );
+    await expect(getButton(page, t('chats.tapToRetry'))).toBeInViewport({ ratio: 0.9 });
   },
 });
 captureScreen('chats-message-menu', {

@@ -93,6 +93,8 @@ SELECT_DETAIL = SELECT_CHATS.add_columns(
     func.array(
         select(OtherMember.user_id)
         .where(OtherMember.chat_id == Chat.id, OtherMember.can_moderate)
+        # A region chat has no moderators, and its member list is the longest to read.
+        .where(Chat.kind != inline_enum(ChatKind.REGION))
         .scalar_subquery()
     ).label("moderator_ids"),
     ChatMember.can_moderate,

@@ -21,6 +21,7 @@ export const chats = {
   messageActions: 'Actions for the message at {{time}}',
   openPhoto: 'Open photo',
   loadEarlier: 'Load earlier messages',
+  showLatest: 'Show latest messages',
   sendingPhoto: 'Sending {{percent}}%',
   notSent: 'Message not sent',
   tapToRetry: 'Not sent. Tap to retry.',

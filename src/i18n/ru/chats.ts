@@ -25,6 +25,7 @@ export const chats = {
   messageActions: 'Действия с сообщением от {{time}}',
   openPhoto: 'Открыть фото',
   loadEarlier: 'Показать прошлые сообщения',
+  showLatest: 'К последним сообщениям',
   sendingPhoto: 'Отправка {{percent}}%',
   notSent: 'Сообщение не отправлено',
   tapToRetry: 'Не отправлено. Повторить',

@@ -52,13 +52,18 @@ export function loadOlderMessages(chatId: string, cursor: string): AppThunk<Prom
 /** Fetches pages past the thread's `syncedSequence` until none is left. */
 export function loadMissedMessages(chatId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const thread = threadApi.endpoints.getThread.select(chatId)(getState()).data;
-    if (!thread) {
+    const selectQuery = threadApi.endpoints.getThread.select(chatId);
+    const { data: thread, isLoading, requestId } = selectQuery(getState());
+    // A refetch restarts the thread at the newest page, and an earlier page would leave a gap.
+    if (!thread || isLoading) {
       return;
     }
     const page = await dispatch(
       fetchMessages(chatId, { after: thread.syncedSequence, limit: CATCH_UP_PAGE_SIZE }),
     );
+    if (selectQuery(getState()).requestId !== requestId) {
+      return;
+    }
     dispatch(
       updateThread(chatId, draft => {
         // Deleted and blocked messages leave gaps that no later page fills.

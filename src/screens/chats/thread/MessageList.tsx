@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { ChatDetail, ChatMessage } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { PhotoViewer } from '../../../components/photos/PhotoViewer';
 import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
@@ -17,6 +19,7 @@ import { MessageMenu } from './MessageMenu';
 import { StoredMessage } from './StoredMessage';
 import type { ThreadRow } from './threadRows';
 import { UnsentMessage } from './UnsentMessage';
+import { useBottomAnchor } from './useBottomAnchor';
 import type { ThreadState } from './useThread';
 
 // A new message scrolls the list only for a reader who is near its end.
@@ -45,9 +48,11 @@ function OlderPageStatus({ thread }: { thread: ThreadState }): ReactElement | nu
 }
 
 export function MessageList({ chat, thread, moderatorLabel }: MessageListProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const userId = useCurrentUser().id;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const { isAtBottom, scrollToBottom, handleScroll, handleResize } = useBottomAnchor(listRef);
   const [menu, setMenu] = useState<{ message: ChatMessage; isOpen: boolean }>();
   const [viewedPhotoUrl, setViewedPhotoUrl] = useState<string>();
   const openMenu = useCallback((message: ChatMessage) => setMenu({ message, isOpen: true }), []);
@@ -57,9 +62,9 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
   const lastUnsentId = lastRow?.type === 'unsent' ? lastRow.id : undefined;
   useEffect(() => {
     if (lastUnsentId) {
-      listRef.current?.scrollToEnd({ animated: false });
+      scrollToBottom();
     }
-  }, [lastUnsentId]);
+  }, [lastUnsentId, scrollToBottom]);
 
   function getAuthorLabel({ sender }: ChatMessage): string | undefined {
     if (!isGroup || !sender || sender.id === userId) {
@@ -97,7 +102,7 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
   }
 
   return (
-    <Stack isFlexible>
+    <Stack isFlexible onLayout={handleResize}>
       <FlashList
         ref={listRef}
         data={thread.rows}
@@ -113,6 +118,8 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
           </Stack>
         )}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         onStartReached={thread.loadOlder}
         onStartReachedThreshold={0.5}
         keyboardShouldPersistTaps="handled"
@@ -120,6 +127,11 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
       <View style={styles.olderStatus}>
         <OlderPageStatus thread={thread} />
       </View>
+      {!isAtBottom && (
+        <View style={styles.latestButton}>
+          <IconButton icon={ChevronDown} label={t('chats.showLatest')} onPress={scrollToBottom} />
+        </View>
+      )}
       {menu && (
         <MessageMenu
           {...menu}
@@ -145,5 +157,6 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.input,
     backgroundColor: colors.accentTint,
   },
+  latestButton: { position: 'absolute', right: spacing.gutter, bottom: spacing.md },
   olderStatus: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
 }));

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatDate } from '../../../lib/dates';
 import { useCurrentUser } from '../../../store/hooks';
-import { spacing } from '../../../theme/tokens';
+import { sizes } from '../../../theme/tokens';
 import { PhotoFrame } from './PhotoFrame';
 import { TextBubble } from './TextBubble';
 
@@ -31,13 +31,14 @@ interface StoredMessageProps {
 function SenderAvatar({ sender }: { sender: UserSummary }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Touchable
-      aria-label={sender.name}
-      hitSlop={spacing.sm}
-      onPress={() => navigation.navigate('Profile', { userId: sender.id })}
-    >
+    <>
       <Avatar user={sender} size={AVATAR_SIZE} />
-    </Touchable>
+      <Touchable
+        aria-label={sender.name}
+        onPress={() => navigation.navigate('Profile', { userId: sender.id })}
+        style={styles.avatarButton}
+      />
+    </>
   );
 }
 
@@ -108,5 +109,6 @@ const styles = StyleSheet.create({
   ownContent: { alignItems: 'flex-end' },
   otherContent: { alignItems: 'flex-start' },
   avatar: { width: AVATAR_SIZE },
+  avatarButton: { position: 'absolute', inset: (AVATAR_SIZE - sizes.hitArea) / 2 },
   photoTime: { position: 'absolute', right: 0, bottom: 0, padding: 10 },
 });

@@ -78,7 +78,7 @@ export function useThread(chatId: string): ThreadState {
   const hasGap = lastSequence > (thread?.syncedSequence ?? 0);
 
   // A response replaces the messages that arrived while its request was running.
-  useCatchUp(chatId, `${query.fulfilledTimeStamp} ${hasGap && lastSequence}`);
+  useCatchUp(chatId, `${query.requestId} ${query.isFetching} ${hasGap && lastSequence}`);
   useSocketEvent('connect', () => query.isError && query.refetch());
   useReadReceipt(chatId, lastSequence);
 
