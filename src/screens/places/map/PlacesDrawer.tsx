@@ -64,11 +64,13 @@ interface PlacesDrawerProps {
 export function PlacesDrawer({
   title,
   snapPoints,
-  index,
+  index: reportedIndex,
   isExpansionRequested,
   onChange,
   children,
 }: PlacesDrawerProps): ReactElement {
+  // The sheet reports no change for an index that is set before its first layout.
+  const index = isExpansionRequested ? DrawerIndex.expanded : reportedIndex;
   const contentHeight = snapPoints[Math.max(index, DrawerIndex.half)] ?? 0;
   return (
     <HeaderContext value={{ title, index }}>
