@@ -2,6 +2,7 @@ export const notifications = {
   title: 'Notifications',
   bell_one: 'Notifications, {{count}} unread',
   bell_other: 'Notifications, {{count}} unread',
+  bellOverflow: 'Notifications, 99+ unread',
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
   unread: 'Unread',

@@ -4,6 +4,7 @@ export const notifications = {
   bell_few: 'Уведомления, {{count}} новых',
   bell_many: 'Уведомления, {{count}} новых',
   bell_other: 'Уведомления, {{count}} нового',
+  bellOverflow: 'Уведомления, 99+ новых',
   unreadCount_one: '{{count}} новое',
   unreadCount_few: '{{count}} новых',
   unreadCount_many: '{{count}} новых',

@@ -10,10 +10,13 @@ export function NotificationBell(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useCountUnreadNotificationsQuery().data?.count ?? 0;
+  // The label repeats the badge's text, so that voice control finds the button by what it shows.
+  const unreadLabel =
+    count > 99 ? t('notifications.bellOverflow') : t('notifications.bell', { count });
   return (
     <IconButton
       icon={Bell}
-      label={count > 0 ? t('notifications.bell', { count }) : t('notifications.title')}
+      label={count > 0 ? unreadLabel : t('notifications.title')}
       badgeCount={count}
       onPress={() => navigation.navigate('Notifications')}
     />

@@ -74,6 +74,10 @@ export function getNotificationDetail({ kind, detail, subjectTitle }: Notificati
   if (kind === 'new_sign_in') {
     return subjectTitle;
   }
+  // These open no screen, so the row itself has to say what they are about.
+  if (kind === 'content_removed' || kind === 'report_resolved') {
+    return [subjectTitle, detail].filter(Boolean).join('\n');
+  }
   const role = kind === 'club_role_changed' && CLUB_ROLES.find(name => name === detail);
   return role ? i18next.t(`notifications.clubRoles.${role}`) : detail;
 }
