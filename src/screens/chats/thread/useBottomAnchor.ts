@@ -32,8 +32,10 @@ export function useBottomAnchor<Item>(listRef: RefObject<FlashListRef<Item> | nu
       offsetRef.current = contentOffset.y;
     },
     handleResize() {
-      if (isAtBottom) {
-        listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      const list = listRef.current;
+      if (list && isAtBottom) {
+        // The scroll view clamps the offset. `scrollToEnd` takes several frames and would flicker.
+        list.scrollToOffset({ offset: list.getChildContainerDimensions().height, animated: false });
       }
     },
   };
