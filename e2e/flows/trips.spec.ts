@@ -45,10 +45,11 @@ test('a rider finds and joins the trip that a guide published', async ({ openApp
   const riderPage = await openApp(await createRider({ name: 'Nadia', region }));
   await getButton(riderPage, /Spring mud run/).click();
   await getButton(riderPage, 'Join').click();
-  await getButton(riderPage, 'Leave').waitFor();
+  await getButton(riderPage, /Trip chat/).click();
+  await expect(riderPage).toHaveURL(/\/chats\//);
 
   await guidePage.reload();
-  await expect(guidePage.getByText('Nadia')).toBeVisible();
+  await expect(getButton(guidePage, 'Nadia')).toBeVisible();
 });
 
 test('acceptance 3: a link trip is hidden until its invite link is opened', async ({ openApp }) => {

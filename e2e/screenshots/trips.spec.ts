@@ -55,7 +55,7 @@ captureScreen('trips-mine-past', {
 });
 captureScreen('trips-card-seat', {
   path: tripPath,
-  prepare: (page, t) => scrollToText(page, t('trips.seat.title')),
+  prepare: (page, t) => scrollToText(page, t('trips.card.lodging')),
 });
 captureScreen('trips-card-vehicle', {
   path: tripPath,
@@ -93,3 +93,7 @@ captureScreen('trips-reviews', { path: `${getTripPath('kivach')}/reviews` });
 captureScreen('trips-top-guides', { path: '/guides', states: ['loaded', 'empty'] });
 captureScreen('trips-guide-trips', { path: `/riders/${getDemoId('user:guide')}/trips` });
 captureScreen('trips-guide-reviews', { path: `/riders/${getDemoId('user:guide')}/reviews` });
+captureScreen('trips-guide-profile', {
+  path: `/riders/${getDemoId('user:guide')}`,
+  prepare: (page, t) => scrollToText(page, t('trips.guides.rating')),
+});
