@@ -157,3 +157,14 @@ test('a date picked at 00:30 in UTC+12 is the same date in every time zone', asy
     await expect(getButton(viewerPage, /Spring mud run/)).toContainText(/(?<!\d)1 Mar/);
   }
 });
+
+test('an invite link opens its trip after sign-in', async ({ openApp }) => {
+  const trip = await createTrip(await createRider(), { title: 'Secret lake', visibility: 'link' });
+  const { user } = await createRider();
+  const page = await openApp(null, `/trips/${trip.id}?inviteToken=${trip.inviteToken}`);
+  await fillField(page, 'Phone number', user.phone);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Call').click();
+  await expect(page.getByRole('heading', { name: 'Secret lake' })).toBeVisible();
+  await expect(page).toHaveURL(`/trips/${trip.id}`);
+});

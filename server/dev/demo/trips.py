@@ -21,11 +21,6 @@ from koleya.trips.schemas import TripCreate, TripReviewCreate
 from koleya.trips.service import create_trip
 
 DEFAULT_FIELDS = {"seats": 8, "difficulty": 3}
-EMERGENCY_CONTACTS = {
-    "olga": "Igor, husband, +7 900 000-01-05",
-    "dmitry": "Vera, sister, +7 900 000-01-06",
-    "anna": "",
-}
 COVER_SCENES = {"ladoga": "winter", "winch": "autumn", "girvas": "summer", "kivach": "winter"}
 SNOWMOBILES = {
     "olga": "Lynx Xtrim 600",
@@ -97,9 +92,6 @@ async def seed_trips(context: DemoContext) -> None:
         trip = await add_trip(context, key, demo)
         if reason := CANCELLATION_REASONS.get(key):
             await cancel_trip(context.session, context.users[demo.guide].id, trip.id, reason)
-    for key, emergency_contact in EMERGENCY_CONTACTS.items():
-        context.users[key].shares_contacts_with_guides = True
-        context.users[key].emergency_contact = emergency_contact
     guide_id, ladoga_id = context.users["guide"].id, get_demo_id("trip:ladoga")
     for key in PAID_LADOGA_RIDERS:
         await set_paid(context.session, guide_id, ladoga_id, context.users[key].id, is_paid=True)

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -48,6 +49,7 @@ export function TripLogistics({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const { externalLinks } = useAdapters();
+  const navigation = useNavigation();
   const { club } = trip;
   const meetPoint = { lat: trip.meetLat, lng: trip.meetLng };
   return (
@@ -91,6 +93,7 @@ export function TripLogistics({ trip }: { trip: TripDetail }): ReactElement {
           leading={<IconTile icon={Users} />}
           title={club.name}
           subtitle={t('trips.card.membersOnly')}
+          onPress={() => navigation.navigate('Club', { clubId: club.id })}
         />
       )}
     </RowGroup>
