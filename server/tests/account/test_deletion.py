@@ -1,8 +1,15 @@
 import asyncio
 
+import pytest
+
 from koleya.media.images import Variant
 from koleya.media.tasks import delete_unreferenced_media
-from tests.builders.chats import create_group_chat, create_message, list_message_texts
+from tests.builders.chats import (
+    create_group_chat,
+    create_message,
+    list_message_texts,
+    open_direct_chat,
+)
 from tests.builders.clubs import add_member, create_club, get_club
 from tests.builders.media import upload_photo
 from tests.builders.notifications import list_notification_kinds
@@ -31,13 +38,23 @@ async def test_delete_me_revokes_tokens(rider, client):
     assert ((await rider.get("/me")).status_code, refresh.status_code) == (401, 401)
 
 
-async def test_delete_me_closes_open_socket(rider, settings):
-    async with (
-        run_api_process(settings) as process,
-        open_socket(process.url, rider.tokens.access_token) as socket,
-    ):
+@pytest.fixture(scope="module")
+async def api_process(anyio_backend, settings):
+    async with run_api_process(settings) as process:
+        yield process
+
+
+async def test_delete_me_closes_open_socket(rider, api_process):
+    async with open_socket(api_process.url, rider.tokens.access_token) as socket:
         await delete_account(rider)
         assert await socket.receive("disconnect") == "server disconnect"
+
+
+async def test_delete_me_removes_direct_chat_from_open_app_of_peer(rider, guide, api_process):
+    chat_id = await open_direct_chat(rider, guide)
+    async with open_socket(api_process.url, guide.tokens.access_token) as socket:
+        await delete_account(rider)
+        assert await socket.receive("chat:removed") == {"chatId": chat_id}
 
 
 async def test_delete_me_succeeds_once_when_repeated_concurrently(rider, guide):
