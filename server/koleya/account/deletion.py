@@ -9,7 +9,9 @@ from koleya.chats.models import Chat
 from koleya.clubs.account_deletion import remove_user_from_clubs
 from koleya.core.realtime import disconnect_user
 from koleya.core.resources import Session
-from koleya.media.service import delete_user_media
+from koleya.media.service import clear_media_references, delete_user_media
+from koleya.moderation import reports
+from koleya.moderation.models import Report
 from koleya.notifications.models import Notification, NotificationKind
 from koleya.places.service import delete_proposed_places
 from koleya.stories.models import Story
@@ -26,6 +28,13 @@ async def delete_caused_notifications(session: Session, user_id: UUID) -> None:
             Notification.actor_id == user_id, Notification.kind != NotificationKind.TRIP_CANCELLED
         )
     )
+
+
+async def delete_report_copies(session: Session, user_id: UUID) -> None:
+    """Reports of the user's content cascade. Their photo references and notifications do not."""
+    report_ids = select(Report.id).where(Report.author_id == user_id)
+    await clear_media_references(session, reports.MEDIA_SUBJECT_TYPE, report_ids)
+    await session.execute(delete(Notification).where(Notification.subject_id.in_(report_ids)))
 
 
 async def delete_direct_chats(session: Session, user_id: UUID) -> None:
@@ -54,6 +63,7 @@ async def delete_account(session: Session, user_id: UUID) -> None:
     await delete_user_stories(session, user_id)
     await delete_direct_chats(session, user_id)
     await delete_user_messages(session, user_id)
+    await delete_report_copies(session, user_id)
     await delete_caused_notifications(session, user_id)
     await delete_user_media(session, user_id)
     await session.execute(delete(PhoneVerification).where(PhoneVerification.phone == user.phone))

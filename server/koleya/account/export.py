@@ -16,7 +16,7 @@ from koleya.core.resources import Session
 from koleya.garage.models import ChecklistItem, ServiceEntry, Vehicle
 from koleya.market.models import Listing
 from koleya.media.models import Media
-from koleya.moderation.models import Report
+from koleya.moderation.models import Decision, DecisionAction, DigestSubscription, Report
 from koleya.notifications.models import Notification
 from koleya.places.models import Place, PlaceReview
 from koleya.stories.models import Comment, Like, Story
@@ -91,6 +91,14 @@ SECTIONS = (
     create_section(Like, Like.user_id == VIEWER_ID),
     create_section(Comment, Comment.author_id == VIEWER_ID),
     create_section(Listing, Listing.seller_id == VIEWER_ID),
+    create_section(DigestSubscription, DigestSubscription.user_id == VIEWER_ID),
+    # An author learns neither who decided nor that a report was dismissed.
+    create_section(
+        Decision,
+        (Decision.moderator_id == VIEWER_ID)
+        | ((Decision.author_id == VIEWER_ID) & (Decision.action != DecisionAction.DISMISS)),
+        ["action", "target_type", "target_id", "reason", "created_at"],
+    ),
     # The other columns hold the reported content and the moderator's decision.
     create_section(
         Report,

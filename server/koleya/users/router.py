@@ -32,6 +32,7 @@ USER_CONTENT_TAGS: list[str | Enum] = [
     "clubs",
     "market",
     "messages",
+    "moderation",
     "notifications",
     "places",
     "tracks",

@@ -1,4 +1,5 @@
 from tests.builders.chats import create_message, open_direct_chat
+from tests.builders.moderation import create_report, dismiss_report
 from tests.builders.trips import create_joined_trip
 
 
@@ -27,6 +28,13 @@ async def test_export_omits_private_payment_mark(rider, guide):
     await create_joined_trip(guide, [rider])
     [participation] = (await export_records(rider))["participations"]
     assert "isPaid" not in participation
+
+
+async def test_export_omits_dismissed_report_about_user(rider, guide, sign_up):
+    moderator = await sign_up(is_moderator=True)
+    await dismiss_report(moderator, await create_report(guide, "user", rider.id))
+    records = await export_records(rider)
+    assert (records["reports"], records["moderationDecisions"]) == ([], [])
 
 
 async def test_export_returns_429_after_ten_requests(rider):

@@ -5,10 +5,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import Text, cast, func, select
 
 from koleya.core.models import Base
+from koleya.moderation.models import DigestSubscription
 from tests.builders.chats import create_message, open_direct_chat
 from tests.builders.clubs import add_member, create_club, create_news
 from tests.builders.market import create_listing
 from tests.builders.media import upload_photo
+from tests.builders.moderation import create_report, dismiss_report
 from tests.builders.places import create_approved_place, review_place
 from tests.builders.stories import create_comment, create_story
 from tests.builders.tracks import create_approved_track, create_track
@@ -110,14 +112,17 @@ async def add_stories_and_listings(user, other_user):
     await create_listing(user, title=PRIVATE_TEXT, photoUrls=[await upload_photo(user)])
 
 
-async def add_reports(user, other_user):
-    await user.post(
-        "/reports", json={"targetType": "user", "targetId": other_user.id, "reason": "spam"}
-    )
+async def add_moderation(resources, user, other_user, moderator):
+    await dismiss_report(user, await create_report(user, "user", other_user.id))
+    await dismiss_report(moderator, await create_report(other_user, "user", user.id))
+    story = await create_story(user, caption=PRIVATE_TEXT)
+    await create_report(other_user, "story", story["id"])
+    async with resources.open_transaction() as session:
+        session.add(DigestSubscription(user_id=UUID(user.id), email=f"{PRIVATE_TEXT}@koleya.test"))
 
 
 async def create_active_user(resources, sign_up):
-    user = await sign_up(name=PRIVATE_TEXT)
+    user = await sign_up(name=PRIVATE_TEXT, is_moderator=True)
     # A direct chat stores its users in id order, so these two put `user` in both columns.
     other_user, third_user = await sign_up(id=UUID(int=1)), await sign_up(id=UUID(int=2**128 - 1))
     await add_relations(user, other_user, await sign_up())
@@ -127,5 +132,5 @@ async def create_active_user(resources, sign_up):
     await add_trips(user, other_user, third_user)
     await add_tracks_and_places(resources, user, other_user)
     await add_stories_and_listings(user, other_user)
-    await add_reports(user, other_user)
+    await add_moderation(resources, user, other_user, await sign_up(is_moderator=True))
     return user

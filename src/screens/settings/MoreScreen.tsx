@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -71,6 +72,13 @@ export function MoreScreen(): ReactElement {
           })}
         </Row>
         <RowGroup>
+          {user.isModerator && (
+            <SettingsRow
+              icon={ShieldCheck}
+              title={t('settings.more.moderation')}
+              onPress={() => navigation.navigate('Moderation')}
+            />
+          )}
           <SettingsRow
             icon={Settings}
             title={t('settings.title')}
