@@ -16,12 +16,12 @@ test('acceptance 10: an uploaded track is public only after a moderator approves
 }) => {
   const title = 'Valdai ridge run';
   const author = await createRider();
-  await author.api.postForm('/tracks', {
-    title,
-    regionId: author.user.regionIds[0],
-    vehicleTypes: 'atv',
-    file: new File([GPX_TEXT], 'valdai.gpx'),
-  });
+  const upload = new FormData();
+  upload.set('title', title);
+  upload.set('regionId', author.user.regionIds[0]);
+  upload.set('vehicleTypes', 'atv');
+  upload.set('file', new Blob([GPX_TEXT]), 'valdai.gpx');
+  await author.api.post('/tracks', upload);
   const page = await openApp(await createRider(), '/tracks');
   await page.getByRole('searchbox').fill(title);
   await expect(page.getByRole('heading', { name: /Nothing found|No tracks/ })).toBeVisible();
