@@ -4,13 +4,15 @@ from datetime import timedelta
 from dev.demo.context import DemoContext, get_demo_id
 from dev.demo.photos import create_demo_photo
 from koleya.clubs import membership
-from koleya.clubs.models import ClubRole
+from koleya.clubs.models import ClubRole, Membership
 from koleya.clubs.news import create_news
 from koleya.clubs.schemas import ClubCreate, ClubNewsCreate
 from koleya.clubs.service import create_club
 from koleya.core.models import get_utc_now
 from koleya.regions.models import Region
 
+PHOTO_SCENES = {"forest": "summer", "snow": "winter", "mud": "autumn", "khibiny": "dusk"}
+NEWS_SCENES = {"forest": "autumn", "snow": "winter", "mud": "summer"}
 # Club, applicant, note.
 REQUESTS = [
     ("forest", "timur", "CFMOTO CForce 600 with a winch. Three seasons around Priozersk."),
@@ -59,6 +61,8 @@ async def found_club(
         region_id=region.id,
         is_closed=is_closed,
     )
+    if scene := PHOTO_SCENES.get(key):
+        request.photo_url = await create_demo_photo(context, context.users[owner], name, scene)
     club = await create_club(context.session, owner_id, request)
     for member in members:
         user_id = context.users[member].id
@@ -66,6 +70,9 @@ async def found_club(
         await membership.decide_request(
             context.session, owner_id, club.id, user_id, is_approved=True
         )
+    for index, member in enumerate([owner, *members]):
+        row = await context.session.get_one(Membership, (context.users[member].id, club.id))
+        row.status_changed_at -= timedelta(days=400 - 41 * index)
 
 
 async def found_clubs(context: DemoContext) -> None:
@@ -143,6 +150,8 @@ async def seed_clubs(context: DemoContext) -> None:
     for club, author, hours_ago, has_photo, text in NEWS:
         request = ClubNewsCreate(id=get_demo_id(f"club_news:{club}:{author}"), text=text)
         if has_photo:
-            request.photo_urls = [await create_demo_photo(context, users[author], text)]
+            request.photo_urls = [
+                await create_demo_photo(context, users[author], text, NEWS_SCENES[club])
+            ]
         news = await create_news(session, users[author].id, get_demo_id(f"club:{club}"), request)
         news.created_at = get_utc_now() - timedelta(hours=hours_ago)

@@ -4,6 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addRefetch } from '../../api/addRefetch';
 import { useGetQueueCountsQuery } from '../../api/generated';
 import { usePagedList } from '../../api/usePagedList';
 import { AppBar } from '../../components/AppBar';
@@ -63,7 +64,7 @@ export function ModerationScreen(): ReactElement {
 function Queues(): ReactElement {
   const { t } = useTranslation();
   const [queue, setQueue] = useState<Queue>('track');
-  const counts = useGetQueueCountsQuery().data;
+  const { data: counts, refetch: refetchCounts } = useGetQueueCountsQuery();
   const tracks = usePagedList(
     'listPendingTracks',
     { limit: TRACK_PAGE_SIZE },
@@ -101,21 +102,21 @@ function Queues(): ReactElement {
       {queue === 'track' && (
         <PagedList
           {...listProps}
-          list={tracks}
+          list={addRefetch(tracks, refetchCounts)}
           renderItem={track => <PendingTrackCard key={track.id} track={track} />}
         />
       )}
       {queue === 'place' && (
         <PagedList
           {...listProps}
-          list={places}
+          list={addRefetch(places, refetchCounts)}
           renderItem={place => <PendingPlaceCard key={place.id} place={place} />}
         />
       )}
       {queue === 'report' && (
         <PagedList
           {...listProps}
-          list={reports}
+          list={addRefetch(reports, refetchCounts)}
           renderItem={report => <ReportCard key={report.id} report={report} />}
         />
       )}

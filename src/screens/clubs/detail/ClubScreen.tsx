@@ -90,8 +90,10 @@ function ClubContent({ club, refetchClub }: ClubContentProps): ReactElement {
         <AppBar title={club.name} onBack={navigation.goBack}>
           {menuButton}
         </AppBar>
-        <Stack hasGutter>{sectionControl}</Stack>
-        <ChatThread chatId={club.id} />
+        <Stack gap="sm" isFlexible>
+          <Stack hasGutter>{sectionControl}</Stack>
+          <ChatThread chatId={club.id} />
+        </Stack>
       </>
     );
   }

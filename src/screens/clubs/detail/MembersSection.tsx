@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addRefetch } from '../../../api/addRefetch';
 import { usePagedList } from '../../../api/usePagedList';
 import { PagedList } from '../../../components/PagedList';
 import { SearchField } from '../../../components/SearchField';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { MemberRow } from './MemberRow';
-import { addClubRefetch, type SectionProps } from './sections';
+import type { SectionProps } from './sections';
 
 export function MembersSection({ club, header, refetchClub }: SectionProps): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function MembersSection({ club, header, refetchClub }: SectionProps): Rea
   const members = usePagedList('listClubMembers', { id: club.id, query });
   return (
     <PagedList
-      list={addClubRefetch(members, refetchClub)}
+      list={addRefetch(members, refetchClub)}
       layout="rows"
       header={
         <>

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addRefetch } from '../../../api/addRefetch';
 import { usePagedList } from '../../../api/usePagedList';
 import { PagedList } from '../../../components/PagedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { NewsCard } from './NewsCard';
-import { addClubRefetch, type SectionProps } from './sections';
+import type { SectionProps } from './sections';
 
 export function NewsSection({ club, header, refetchClub }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const news = usePagedList('listClubNews', { id: club.id });
   return (
     <PagedList
-      list={addClubRefetch(news, refetchClub)}
+      list={addRefetch(news, refetchClub)}
       layout="cards"
       header={header}
       renderItem={item => <NewsCard news={item} />}

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addRefetch } from '../../../api/addRefetch';
 import { usePagedList } from '../../../api/usePagedList';
 import { PagedList } from '../../../components/PagedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { TripCard } from '../../trips/TripCard';
-import { addClubRefetch, type SectionProps } from './sections';
+import type { SectionProps } from './sections';
 
 export function TripsSection({ club, header, refetchClub }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const trips = usePagedList('listClubTrips', { id: club.id });
-  const audience = club.canManage ? 'Admin' : 'Member';
   return (
     <PagedList
-      list={addClubRefetch(trips, refetchClub)}
+      list={addRefetch(trips, refetchClub)}
       layout="cards"
       header={header}
       renderItem={trip => <TripCard trip={trip} />}
@@ -21,7 +21,9 @@ export function TripsSection({ club, header, refetchClub }: SectionProps): React
         <EmptyState
           scene={null}
           title={t('clubs.trips.emptyTitle')}
-          message={t(`clubs.trips.emptyFor${audience}`)}
+          message={
+            club.canManage ? t('clubs.trips.emptyForAdmin') : t('clubs.trips.emptyForMember')
+          }
         />
       }
     />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { ClubDetail } from '../../../api/generated';
-import type { PagedListState } from '../../../api/usePagedList';
 
 export const SECTIONS = ['news', 'chat', 'trips', 'members'] as const;
 
@@ -12,12 +11,4 @@ export interface SectionProps {
   /** Scrolls with the section's list. */
   header: ReactElement;
   refetchClub: () => PromiseLike<unknown>;
-}
-
-/** Makes a pull on `list` refresh the club in its header too. */
-export function addClubRefetch<Item>(
-  list: PagedListState<Item>,
-  refetchClub: SectionProps['refetchClub'],
-): PagedListState<Item> {
-  return { ...list, refetch: () => Promise.all([list.refetch(), refetchClub()]) };
 }

@@ -22,7 +22,8 @@ export const ClubRow = memo(function ClubRow({ club }: { club: ClubSummary }): R
   const isLocal = useCurrentUser().regionIds.includes(club.regionId);
   const facts = [
     club.isClosed && !club.role && t('clubs.closed'),
-    t('clubs.memberCount', { count: club.memberCount }),
+    // A wrapped line keeps the number with its noun.
+    t('clubs.memberCount', { count: club.memberCount }).replace(' ', '\u00a0'),
     !isLocal && getRegionName(club.regionId),
   ];
   return (
