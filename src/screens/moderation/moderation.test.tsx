@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMe, buildPage, buildUserSummary } from '../../../test/builders/users';
 import { press, renderApp, typeText } from '../../../test/renderApp';
@@ -32,6 +32,11 @@ async function openSuspensionSheet() {
   return server;
 }
 
+// The card's button has the same text as the sheet's, but a longer label.
+function submitSuspension() {
+  fireEvent.press(screen.getByLabelText('Suspend'));
+}
+
 test('a rider who opens the moderation link is told that it is restricted', async () => {
   await renderApp({ path: '/moderation' });
   expect(await screen.findByText('For moderators only')).toBeOnTheScreen();
@@ -40,12 +45,13 @@ test('a rider who opens the moderation link is told that it is restricted', asyn
 test('a suspension sends the typed reason', async () => {
   const server = await openSuspensionSheet();
   await typeText('Reason', 'Threats');
-  await press('Suspend');
+  submitSuspension();
+  await screen.findByText('Account suspended');
   expect(server.listRequests(SUSPEND_ROUTE)[0].body).toEqual({ reason: 'Threats' });
 });
 
 test('a suspension without a reason shows an error at the field', async () => {
   await openSuspensionSheet();
-  await press('Suspend');
+  submitSuspension();
   expect(await screen.findByRole('alert')).toHaveTextContent(/Give a reason/);
 });
