@@ -119,9 +119,9 @@ async def list_queue(session: Session, queue: Queue, cursor: str | None, limit: 
         tuple[datetime, UUID], lambda row: (row[queue.time_column.key], row["id"])
     )
     key_columns = (queue.time_column, queue.statement.selected_columns.id)
-    statement = queue.statement.limit(limit + 1).order_by(
-        *(column.desc() if queue.is_newest_first else column for column in key_columns)
-    )
+    ordering = [column.desc() if queue.is_newest_first else column for column in key_columns]
+    # A statement borrowed from another domain can carry that domain's ordering.
+    statement = queue.statement.order_by(None).order_by(*ordering).limit(limit + 1)
     if cursor:
         key, cursor_key = tuple_(*key_columns), paginator.decode_cursor(cursor)
         statement = statement.where(key < cursor_key if queue.is_newest_first else key > cursor_key)

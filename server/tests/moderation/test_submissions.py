@@ -28,7 +28,8 @@ async def reject_record(moderator, kind, record_id, reason="Private land"):
 
 
 async def test_queue_pages_oldest_first(moderator, author, kind, record_id):
-    newer = await CREATORS[kind](author)
+    # The greatest id, so that a directory's descending order would put it first.
+    newer = await CREATORS[kind](author, id="ffffffff-ffff-4fff-bfff-ffffffffffff")
     page = (await moderator.get(f"/moderation/{kind}s", params={"limit": 1})).json()
     next_ids = await moderator.list_ids(f"/moderation/{kind}s", cursor=page["nextCursor"])
     assert [page["items"][0]["id"], *next_ids] == [record_id, newer["id"]]
