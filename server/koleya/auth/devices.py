@@ -37,8 +37,7 @@ class Viewer:
 async def authenticate_token(resources: Resources, access_token: str) -> Viewer:
     claims = decode_token(resources.settings, "access", access_token)
     # The connection is released before the route takes its own, so a request never holds two.
-    async with resources.read_engine.connect() as connection:
-        row = (await connection.execute(SELECT_VIEWER, {"device_id": claims.device_id})).first()
+    row = (await resources.execute_read(SELECT_VIEWER, {"device_id": claims.device_id})).first()
     if row is None:
         raise UnauthorizedError("The sign-in record is revoked or expired")
     return Viewer(row.id, row.is_moderator, claims.device_id, claims.expires_at)

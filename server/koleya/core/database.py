@@ -32,9 +32,11 @@ def build_json_object(**columns: Any) -> ColumnElement[Any]:
 
 
 async def fetch_rows(session: Session, statement: Executable, **parameters: Any) -> list[Row]:
-    await session.flush()
-    connection = await session.connection()
-    result = await connection.execute(statement, parameters)
+    if session.in_transaction():
+        await session.flush()
+        result = await (await session.connection()).execute(statement, parameters)
+    else:
+        result = await session.resources.execute_read(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 

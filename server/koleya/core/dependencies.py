@@ -12,8 +12,13 @@ def get_resources(request: Request) -> Resources:
 
 
 async def provide_read_session(request: Request) -> AsyncIterator[Session]:
-    async with get_resources(request).open_read_session() as session:
+    session = get_resources(request).open_read_session()
+    try:
         yield session
+    finally:
+        # Only ORM calls make the session hold a connection, and closing costs a task switch.
+        if session.in_transaction():
+            await session.close()
 
 
 async def provide_write_session(request: Request) -> AsyncIterator[Session]:

@@ -1,9 +1,13 @@
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
+from typing import Any
 
 from celery import Celery
+from psycopg import AsyncRawCursor
+from pydantic_core import from_json
 from redis.asyncio import Redis
+from sqlalchemy import CursorResult, Executable
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS, RateLimiter
@@ -30,19 +34,31 @@ def create_celery(settings: Settings) -> Celery:
     return celery
 
 
+def create_read_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        # Reads skip BEGIN and ROLLBACK, which would discard psycopg's prepared statements.
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
+        # PostgreSQL's own $1 placeholders. psycopg converts any other style, and does so on
+        # every execution of a statement longer than 4,096 bytes.
+        paramstyle="numeric_dollar",
+        connect_args={"cursor_factory": AsyncRawCursor},
+        json_deserializer=from_json,
+    )
+
+
 class Resources:
     """The connections of one process."""
 
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
-        self.engine = create_async_engine(
-            settings.database_url,
-            pool_size=settings.database_pool_size,
-            max_overflow=0,
-            hide_parameters=True,
-        )
-        # Reads skip BEGIN and ROLLBACK, which would discard psycopg's prepared statements.
-        self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.read_engine = create_read_engine(settings)
+        # Shares the pool. Switching the isolation level has a cost, which the rarer writes bear.
+        self.engine = self.read_engine.execution_options(isolation_level="READ COMMITTED")
         self.redis = Redis.from_url(
             settings.redis_client_url,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
@@ -51,6 +67,13 @@ class Resources:
         self.rate_limiter = RateLimiter(settings)
         self.celery = create_celery(settings)
         self.socket_hub = SocketHub(settings)
+
+    async def execute_read(
+        self, statement: Executable, parameters: dict[str, Any]
+    ) -> CursorResult[*tuple[Any, ...]]:
+        """Hold a connection for one statement only, and skip the cost of an ORM session."""
+        async with self.read_engine.connect() as connection:
+            return await connection.execute(statement, parameters)
 
     def open_read_session(self) -> "Session":
         return Session(self, self.read_engine)
@@ -68,7 +91,7 @@ class Resources:
                 logger.exception("After-commit callback failed")
 
     async def close(self) -> None:
-        await self.engine.dispose()
+        await self.read_engine.dispose()
         await self.socket_hub.close()
         await self.redis.aclose()
         self.celery.close()

@@ -25,7 +25,7 @@ router = APIRouter(prefix="/tracks", tags=["tracks"])
 async def list_tracks(
     viewer: CurrentViewer,
     session: ReadSession,
-    vehicle_types: Annotated[list[VehicleType], Query(alias="vehicleTypes", default_factory=list)],
+    vehicle_types: Annotated[tuple[VehicleType, ...], Query(alias="vehicleTypes")] = (),
     region_id: Annotated[UUID | None, Query(alias="regionId")] = None,
     scope: Literal["library", "mine"] = "library",
     query: SearchQuery = "",
@@ -38,7 +38,7 @@ async def list_tracks(
         is_own=scope == "mine",
         query=query,
         region_id=region_id,
-        vehicle_types=vehicle_types,
+        vehicle_types=list(vehicle_types),
         cursor=cursor,
         limit=limit,
     )
