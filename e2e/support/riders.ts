@@ -38,7 +38,7 @@ export async function getRegionId(name) {
 /** Signs in through the API. `api` is an axios client whose calls resolve to the response body. */
 export async function signIn(phone) {
   for (;;) {
-    const { id } = await anonymousClient.post('/auth/verifications', { phone });
+    const { id } = await anonymousClient.post('/auth/verifications', { phone, deviceName: 'Web' });
     await anonymousClient.post('/dev/calls', { phone });
     const { user, accessToken, refreshToken } = await anonymousClient.get(
       `/auth/verifications/${id}`,

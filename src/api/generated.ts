@@ -569,7 +569,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["clubs"],
+        providesTags: ["clubs", "unread"],
       }),
       createClub: build.mutation<CreateClubApiResponse, CreateClubApiArg>({
         query: (queryArg) => ({

@@ -16,7 +16,7 @@ from koleya.trips.cleanup import cancel_club_trips
 router = APIRouter(prefix="/clubs", tags=["clubs"])
 
 
-@router.get("", response_model=Page[ClubSummary])
+@router.get("", response_model=Page[ClubSummary], tags=["unread"])
 async def list_clubs(
     viewer: CurrentViewer,
     session: ReadSession,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from koleya.core.errors import ConflictError, NotFoundError
+from koleya.core.errors import ConflictError
 from koleya.core.models import get_utc_now
 from koleya.core.realtime import disconnect_user
 from koleya.core.resources import Session
@@ -9,13 +9,7 @@ from koleya.moderation.models import DecisionAction, ReportTargetType
 from koleya.moderation.reports import resolve_reports
 from koleya.notifications.service import NotificationKind
 from koleya.users.models import User
-
-
-async def lock_user(session: Session, user_id: UUID) -> User:
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
-    if user is None:
-        raise NotFoundError("User")
-    return user
+from koleya.users.service import lock_user
 
 
 def get_user_target(user: User) -> Target:
