@@ -4,6 +4,7 @@ export const addTagTypes = [
   "users",
   "chats",
   "clubs",
+  "tracks",
   "health",
   "stories",
   "messages",
@@ -11,7 +12,6 @@ export const addTagTypes = [
   "market",
   "notifications",
   "garage",
-  "tracks",
   "places",
   "moderation",
   "account",
@@ -237,6 +237,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["trips", "chats"],
       }),
+      closeCompletionOffer: build.mutation<
+        CloseCompletionOfferApiResponse,
+        CloseCompletionOfferApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/completion-offers/${encodeURIComponent(String(queryArg.offer))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["trips", "chats"],
+      }),
       getTripRoster: build.query<GetTripRosterApiResponse, GetTripRosterApiArg>(
         {
           query: (queryArg) => ({
@@ -274,6 +284,21 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["trips"],
+      }),
+      getTripTrack: build.query<GetTripTrackApiResponse, GetTripTrackApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/track`,
+        }),
+        providesTags: ["trips", "tracks"],
+      }),
+      downloadTripTrack: build.query<
+        DownloadTripTrackApiResponse,
+        DownloadTripTrackApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.id))}/track/file`,
+        }),
+        providesTags: ["trips", "tracks"],
       }),
       createTripReview: build.mutation<
         CreateTripReviewApiResponse,
@@ -1552,6 +1577,11 @@ export type LeaveTripWaitlistApiResponse = unknown;
 export type LeaveTripWaitlistApiArg = {
   id: string;
 };
+export type CloseCompletionOfferApiResponse = unknown;
+export type CloseCompletionOfferApiArg = {
+  id: string;
+  offer: CompletionOffer;
+};
 export type GetTripRosterApiResponse =
   /** status 200 Successful Response */ Roster;
 export type GetTripRosterApiArg = {
@@ -1571,6 +1601,15 @@ export type MarkParticipantUnpaidApiResponse = unknown;
 export type MarkParticipantUnpaidApiArg = {
   id: string;
   userId: string;
+};
+export type GetTripTrackApiResponse =
+  /** status 200 Successful Response */ TrackDetail;
+export type GetTripTrackApiArg = {
+  id: string;
+};
+export type DownloadTripTrackApiResponse = unknown;
+export type DownloadTripTrackApiArg = {
+  id: string;
 };
 export type CreateTripReviewApiResponse =
   /** status 201 Successful Response */ TripReviewItem;
@@ -2212,6 +2251,7 @@ export type TripClub = {
   id: string;
   name: string;
 };
+export type CompletionOffer = "odometer" | "story";
 export type TripVehicle = {
   id: string;
   name: string;
@@ -2250,6 +2290,8 @@ export type TripDetail = {
   lodging: string;
   clubId: string | null;
   club: TripClub | null;
+  trackId: string | null;
+  completionOffers: CompletionOffer[];
   inviteToken: string | null;
   participants: UserSummary[];
   myVehicle: TripVehicle | null;
@@ -2281,6 +2323,7 @@ export type TripCreate = {
   /** Minor units */
   price?: number;
   coverUrl?: string | null;
+  trackId?: string | null;
   visibility?: TripVisibility;
   clubId?: string | null;
   status?: "draft" | "published";
@@ -2337,6 +2380,7 @@ export type TripUpdate = {
   /** Minor units */
   price?: number;
   coverUrl?: string | null;
+  trackId?: string | null;
   visibility?: TripVisibility;
   clubId?: string | null;
   status?: "published";
@@ -2389,6 +2433,46 @@ export type Roster = {
   isFrozen: boolean;
   participants: RosterEntry[];
   waitlist: UserSummary[];
+};
+export type ApprovalStatus = "pending" | "approved" | "rejected";
+export type TrackPoint = {
+  lat: number;
+  lng: number;
+};
+export type TrackWaypoint = {
+  lat: number;
+  lng: number;
+  name: string;
+  description: string;
+};
+export type TrackDetail = {
+  id: string;
+  title: string;
+  regionId: string;
+  vehicleTypes: VehicleType[];
+  lengthKm: number;
+  climbMeters: number | null;
+  /** SVG path data in a square of 100 units */
+  outline: string;
+  status: ApprovalStatus;
+  rejectionReason: string;
+  createdAt: string;
+  authorId: string | null;
+  author: UserSummary | null;
+  description: string;
+  /** The path of the GPX file; it needs the access token */
+  fileUrl: string;
+  pointCount: number;
+  waypointCount: number;
+  /** The number of riders who downloaded the file */
+  downloadCount: number;
+  /** Segments, with at most 1,000 points */
+  preview: TrackPoint[][];
+  /** Metres, at equal distances */
+  elevationProfile: number[];
+  /** The first 100 */
+  waypoints: TrackWaypoint[];
+  canEdit: boolean;
 };
 export type TripReference = {
   id: string;
@@ -2579,6 +2663,34 @@ export type PageListingSummary = {
   items: ListingSummary[];
   nextCursor: string | null;
 };
+export type Meter = "km" | "hours";
+export type JobCode =
+  | "oil"
+  | "oil_filter"
+  | "air_filter"
+  | "gearbox"
+  | "cvt_belt"
+  | "chain"
+  | "spark_plugs"
+  | "brakes"
+  | "coolant"
+  | "tyres"
+  | "repair"
+  | "other";
+export type ListingServiceEntry = {
+  date: string;
+  reading: number;
+  jobCodes: JobCode[];
+};
+export type ListingServiceLog = {
+  modelName: string;
+  year: number | null;
+  meter: Meter;
+  reading: number;
+  entryCount: number;
+  /** The newest 100, newest first */
+  entries: ListingServiceEntry[];
+};
 export type ListingDetail = {
   id: string;
   sellerId: string;
@@ -2592,6 +2704,9 @@ export type ListingDetail = {
   description: string;
   seller: UserSummary;
   canEdit: boolean;
+  /** Returned only to the seller */
+  vehicleId: string | null;
+  serviceLog: ListingServiceLog | null;
 };
 export type ListingCreate = {
   id?: string;
@@ -2602,6 +2717,8 @@ export type ListingCreate = {
   price: number;
   city: string;
   photoUrls?: string[];
+  /** Attaches the vehicle's service log */
+  vehicleId?: string | null;
 };
 export type ListingUpdate = {
   category?: ListingCategory;
@@ -2611,6 +2728,7 @@ export type ListingUpdate = {
   price?: number;
   city?: string;
   photoUrls?: string[];
+  vehicleId?: string | null;
   status?: ListingStatus;
 };
 export type MembershipStatus = "pending" | "member" | "rejected" | "banned";
@@ -2781,7 +2899,6 @@ export type BodyUploadPhoto = {
   file: Blob;
 };
 export type Variant = "full" | "small";
-export type Meter = "km" | "hours";
 export type VehicleDetail = {
   id: string;
   type: VehicleType;
@@ -2796,19 +2913,6 @@ export type VehicleDetail = {
     [key: string]: number;
   };
 };
-export type JobCode =
-  | "oil"
-  | "oil_filter"
-  | "air_filter"
-  | "gearbox"
-  | "cvt_belt"
-  | "chain"
-  | "spark_plugs"
-  | "brakes"
-  | "coolant"
-  | "tyres"
-  | "repair"
-  | "other";
 export type ServiceEntryDetail = {
   id: string;
   vehicleId: string;
@@ -2879,7 +2983,6 @@ export type ChecklistItemUpdate = {
   label?: string;
   checked?: boolean;
 };
-export type ApprovalStatus = "pending" | "approved" | "rejected";
 export type TrackSummary = {
   id: string;
   title: string;
@@ -2896,45 +2999,6 @@ export type TrackSummary = {
 export type PageTrackSummary = {
   items: TrackSummary[];
   nextCursor: string | null;
-};
-export type TrackPoint = {
-  lat: number;
-  lng: number;
-};
-export type TrackWaypoint = {
-  lat: number;
-  lng: number;
-  name: string;
-  description: string;
-};
-export type TrackDetail = {
-  id: string;
-  title: string;
-  regionId: string;
-  vehicleTypes: VehicleType[];
-  lengthKm: number;
-  climbMeters: number | null;
-  /** SVG path data in a square of 100 units */
-  outline: string;
-  status: ApprovalStatus;
-  rejectionReason: string;
-  createdAt: string;
-  authorId: string | null;
-  author: UserSummary | null;
-  description: string;
-  /** The path of the GPX file; it needs the access token */
-  fileUrl: string;
-  pointCount: number;
-  waypointCount: number;
-  /** The number of riders who downloaded the file */
-  downloadCount: number;
-  /** Segments, with at most 1,000 points */
-  preview: TrackPoint[][];
-  /** Metres, at equal distances */
-  elevationProfile: number[];
-  /** The first 100 */
-  waypoints: TrackWaypoint[];
-  canEdit: boolean;
 };
 export type TrackUpload = {
   id?: string;
@@ -3307,10 +3371,13 @@ export const {
   useSetTripVehicleMutation,
   useJoinTripWaitlistMutation,
   useLeaveTripWaitlistMutation,
+  useCloseCompletionOfferMutation,
   useGetTripRosterQuery,
   useRemoveTripParticipantMutation,
   useMarkParticipantPaidMutation,
   useMarkParticipantUnpaidMutation,
+  useGetTripTrackQuery,
+  useDownloadTripTrackQuery,
   useCreateTripReviewMutation,
   useListTripReviewsQuery,
   useListGuideReviewsQuery,

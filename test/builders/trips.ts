@@ -42,6 +42,8 @@ export function buildTrip(overrides: Partial<TripDetail> = {}): TripDetail {
     reviewableTargets: [],
     clubId: null,
     club: null,
+    trackId: null,
+    completionOffers: [],
     inviteToken: null,
     myVehicle: null,
     waitlistCount: 0,

@@ -8,6 +8,7 @@ VEHICLES = {
     "goat": ("rider", VehicleType.ENDURO, "KTM 300 EXC", "Goat", 2021, 86.5),
     "yeti": ("rider", VehicleType.SNOWMOBILE, "Ski-Doo Expedition LE", "Yeti", 2019, 0),
     "guide": ("guide", VehicleType.ATV, "Can-Am Outlander 1000R", "Bear", 2023, 6940),
+    "guide_snowmobile": ("guide", VehicleType.SNOWMOBILE, "Ski-Doo Expedition LE", "", 2019, 6200),
     "club_admin": ("club_admin", VehicleType.SUV, "UAZ Patriot", "Tank", 2018, 84310),
     "moderator": ("moderator", VehicleType.BUGGY_UTV, "Polaris RZR XP 1000", "", 2020, 5220),
     "olga": ("olga", VehicleType.ATV, "Yamaha Grizzly 700", "", 2019, 7300),
@@ -30,6 +31,10 @@ ENTRIES = [
     ("goat", 21, 83, 2_300, [JobCode.AIR_FILTER, JobCode.GEARBOX], ""),
     ("guide", 34, 6000, 7_200, [*OIL_CHANGE, JobCode.AIR_FILTER], "5W-40, 2 l"),
     ("guide", 12, 6600, 18_500, [JobCode.GEARBOX, JobCode.CVT_BELT], "Old belt kept as a spare"),
+    ("guide_snowmobile", 410, 4250, 6_800, OIL_CHANGE, ""),
+    ("guide_snowmobile", 330, 5230, 9_400, [*OIL_CHANGE, JobCode.SPARK_PLUGS], ""),
+    ("guide_snowmobile", 290, 5240, 3_100, [JobCode.GEARBOX], ""),
+    ("guide_snowmobile", 75, 5900, 21_000, [JobCode.CVT_BELT, JobCode.REPAIR], "New sliders"),
     ("club_admin", 18, 83900, 9_600, [*OIL_CHANGE, JobCode.GEARBOX], "After the Vuoksa fords"),
     ("moderator", 40, 4900, 6_100, OIL_CHANGE, ""),
 ]

@@ -9,6 +9,8 @@ from koleya.market.models import ListingCategory, ListingStatus
 from koleya.market.schemas import ListingCreate
 from koleya.market.service import create_listing
 
+# listing key: the key of the vehicle whose service log is attached
+SERVICE_LOGS = {"atv": "moose", "snowmobile": "guide_snowmobile"}
 BACKGROUNDS = ["#d6e9dd", "#f6e3c3", "#d9e4f7", "#ebdcf0", "#f6dad3"]
 
 
@@ -32,7 +34,7 @@ LISTINGS = [
         ListingCategory.VEHICLE,
         640_000,
         "Petrozavodsk",
-        "CForce 600, 2021, one owner",
+        "CForce 600, 2022, one owner",
         "Winch, heated grips and a rear case. Never drowned.",
     ),
     DemoListing(
@@ -111,6 +113,7 @@ async def seed_market(context: DemoContext) -> None:
             photo_urls.append(
                 await create_demo_photo(context, seller, index, "winter", demo.product)
             )
+        vehicle_key = SERVICE_LOGS.get(demo.product)
         request = ListingCreate(
             id=get_demo_id(f"listing:{demo.product}"),
             category=demo.category,
@@ -119,6 +122,7 @@ async def seed_market(context: DemoContext) -> None:
             price=demo.roubles * 100,
             city=demo.city,
             photo_urls=photo_urls,
+            vehicle_id=get_demo_id(f"vehicle:{vehicle_key}") if vehicle_key else None,
         )
         listing = await create_listing(context.session, seller.id, request)
         listing.created_at = get_utc_now() - timedelta(hours=3 + 17 * index)

@@ -121,6 +121,18 @@ APPROVED_TRACKS = [
         (40, 130),
         ["Waterfalls", "Marble canyon"],
     ),
+    DemoTrack(
+        "kivach",
+        "Kondopoga to Kivach",
+        "Sandy pine roads along Lake Sandal, with a walk to the waterfall at the end.",
+        "guide",
+        "karelia",
+        "atv buggy_utv",
+        (62.2219, 34.2437),
+        (62.27, 33.98),
+        (40, 120),
+        ["Lake Sandal", "Waterfall car park"],
+    ),
 ]
 PENDING_TRACK = DemoTrack(
     "onega",

@@ -29,6 +29,15 @@ SNOWMOBILES = {
     "pavel": "RM Buran Leader",
     "nikita": "Yamaha VK Professional",
 }
+# trip key: track key
+TRACKS = {
+    "ladoga": "ladoga",
+    "quarry": "quarry",
+    "khibiny": "khibiny",
+    "vottovaara": "vottovaara",
+    "ruskeala": "ruskeala",
+    "kivach": "kivach",
+}
 PAID_LADOGA_RIDERS = ["rider", "olga", "dmitry", "anna", "timur"]
 
 
@@ -40,6 +49,7 @@ async def add_trip(context: DemoContext, key: str, demo: DemoTrip) -> Trip:
         region_id=getattr(context, demo.region).id,
         start_date=context.get_date(start_day),
         end_date=context.get_date(start_day + demo.day_count - 1),
+        track_id=get_demo_id(f"track:{TRACKS[key]}") if key in TRACKS else None,
         **DEFAULT_FIELDS | demo.fields,
     )
     guide = context.users[demo.guide]

@@ -24,6 +24,7 @@ from koleya.tracks.models import Track, TrackDownload
 from koleya.trips.models import (
     GuideRank,
     InviteGrant,
+    OfferAnswer,
     Participation,
     RosterRemoval,
     Trip,
@@ -85,6 +86,7 @@ SECTIONS = (
     create_section(WaitlistEntry, WaitlistEntry.user_id == VIEWER_ID),
     create_section(InviteGrant, InviteGrant.user_id == VIEWER_ID),
     create_section(RosterRemoval, RosterRemoval.user_id == VIEWER_ID),
+    create_section(OfferAnswer, OfferAnswer.user_id == VIEWER_ID),
     create_section(TripReview, TripReview.author_id == VIEWER_ID),
     create_section(GuideRank, GuideRank.guide_id == VIEWER_ID),
     create_section(Story, Story.author_id == VIEWER_ID),

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from koleya.core.models import Base, CreatedAt, UuidPrimaryKey
 from koleya.core.search import create_search_column, create_search_index
+from koleya.garage.models import Vehicle
 from koleya.users.models import User
 
 
@@ -28,6 +29,7 @@ class Listing(Base):
         Index(None, "created_at", "id", postgresql_where=text("status = 'active'")),
         Index(None, "price", postgresql_where=text("status = 'active'")),
         Index(None, "seller_id", "created_at", "id"),
+        Index(None, "vehicle_id", postgresql_where=text("vehicle_id IS NOT NULL")),
         create_search_index("listings"),
         create_search_index("listings", "city_search_text"),
     )
@@ -40,6 +42,8 @@ class Listing(Base):
     price: Mapped[int] = mapped_column(BigInteger)
     city: Mapped[str]
     photo_urls: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # The vehicle whose service log is attached. Set only while `category` is `vehicle`.
+    vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey(Vehicle.id, ondelete="SET NULL"))
     status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.ACTIVE)
     search_text: Mapped[str] = create_search_column("title || ' ' || description")
     city_search_text: Mapped[str] = create_search_column("city")

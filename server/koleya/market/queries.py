@@ -21,8 +21,10 @@ from koleya.core.models import get_utc_now
 from koleya.core.pagination import PageContent, Paginator
 from koleya.core.resources import Session
 from koleya.core.search import match_search_query
+from koleya.garage.models import Vehicle
 from koleya.market import access
 from koleya.market.models import Listing, ListingCategory
+from koleya.market.service_log import find_service_log
 from koleya.users.models import User
 from koleya.users.queries import select_user_summary
 
@@ -57,8 +59,10 @@ SELECT_DETAIL = (
         Listing.description,
         select_user_summary().label("seller"),
         access.IS_SELLER.label("can_edit"),
+        Vehicle.id.label("vehicle_id"),
     )
     .join_from(Listing, User)
+    .outerjoin(Vehicle, (Vehicle.id == Listing.vehicle_id) & Vehicle.deleted_at.is_(None))
     .where(Listing.id == bindparam("listing_id"), access.IS_VISIBLE)
 )
 
@@ -123,4 +127,8 @@ async def get_listing_detail(session: Session, viewer_id: UUID, listing_id: UUID
     row = await fetch_row(session, SELECT_DETAIL, viewer_id=viewer_id, listing_id=listing_id)
     if row is None:
         raise NotFoundError("Listing")
-    return row
+    return {
+        **row,
+        "vehicle_id": row["vehicle_id"] if row["can_edit"] else None,
+        "service_log": await find_service_log(session, row["vehicle_id"]),
+    }

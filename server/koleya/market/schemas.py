@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -13,6 +13,7 @@ from koleya.core.schemas import (
     PhotoUrls,
     Text,
 )
+from koleya.garage.models import JobCode, Meter
 from koleya.market.models import ListingCategory, ListingStatus
 from koleya.users.schemas import UserSummary
 
@@ -28,6 +29,7 @@ class ListingCreate(ApiModel):
     price: Money
     city: City
     photo_urls: PhotoUrls = Field(default_factory=list)
+    vehicle_id: UUID | None = Field(default=None, description="Attaches the vehicle's service log")
 
 
 class ListingUpdate(PatchModel):
@@ -37,6 +39,7 @@ class ListingUpdate(PatchModel):
     price: Omittable[Money] = None
     city: Omittable[City] = None
     photo_urls: Omittable[PhotoUrls] = None
+    vehicle_id: UUID | None = None
     status: Omittable[ListingStatus] = None
 
 
@@ -52,7 +55,24 @@ class ListingSummary(ApiModel):
     created_at: datetime
 
 
+class ListingServiceEntry(ApiModel):
+    date: date
+    reading: float
+    job_codes: list[JobCode]
+
+
+class ListingServiceLog(ApiModel):
+    model_name: str
+    year: int | None
+    meter: Meter
+    reading: float
+    entry_count: int
+    entries: list[ListingServiceEntry] = Field(description="The newest 100, newest first")
+
+
 class ListingDetail(ListingSummary):
     description: str
     seller: UserSummary
     can_edit: bool
+    vehicle_id: UUID | None = Field(description="Returned only to the seller")
+    service_log: ListingServiceLog | None

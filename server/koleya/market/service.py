@@ -3,8 +3,9 @@ from uuid import UUID
 from koleya.core.database import insert_once
 from koleya.core.errors import ForbiddenError, NotFoundError
 from koleya.core.resources import Session
-from koleya.market.models import Listing
+from koleya.market.models import Listing, ListingCategory
 from koleya.market.schemas import ListingCreate, ListingUpdate
+from koleya.market.service_log import validate_vehicle
 from koleya.media.service import clear_media_references, set_media_references
 
 MEDIA_SUBJECT_TYPE = "listing"
@@ -28,7 +29,9 @@ async def lock_own_listing(session: Session, viewer_id: UUID, listing_id: UUID) 
 
 
 async def create_listing(session: Session, seller_id: UUID, request: ListingCreate) -> Listing:
-    values = {**request.model_dump(), "seller_id": seller_id}
+    vehicle_id = request.vehicle_id if request.category == ListingCategory.VEHICLE else None
+    await validate_vehicle(session, seller_id, vehicle_id)
+    values = {**request.model_dump(), "seller_id": seller_id, "vehicle_id": vehicle_id}
     listing, is_new = await insert_once(session, Listing, values, owner_column="seller_id")
     if is_new:
         await update_media_references(session, listing)
@@ -41,7 +44,11 @@ async def update_listing(
     listing = await lock_own_listing(session, viewer_id, listing_id)
     if listing is None:
         raise NotFoundError("Listing")
-    for name, value in request.get_changes().items():
+    changes = request.get_changes(nullable_fields=frozenset({"vehicle_id"}))
+    if changes.get("category", listing.category) != ListingCategory.VEHICLE:
+        changes["vehicle_id"] = None
+    await validate_vehicle(session, viewer_id, changes.get("vehicle_id"))
+    for name, value in changes.items():
         setattr(listing, name, value)
     if request.photo_urls is not None:
         await update_media_references(session, listing)

@@ -8,6 +8,8 @@ from sqlalchemy import ColumnElement, and_, exists, false, func, or_
 from koleya.clubs.access import is_club_member
 from koleya.core.database import VIEWER_ID, inline_enum
 from koleya.regions.service import REGION_TODAY
+from koleya.tracks import access as track_access
+from koleya.tracks.models import Track
 from koleya.trips.models import (
     InviteGrant,
     Participation,
@@ -19,6 +21,9 @@ from koleya.trips.models import (
     WaitlistEntry,
 )
 from koleya.users.access import has_blocked, is_not_blocked_by_viewer
+from koleya.users.approval import ApprovalStatus
+
+OFFER_LIFETIME_DAYS = 30
 
 
 def has_status(status: TripStatus) -> ColumnElement[bool]:
@@ -66,3 +71,16 @@ CAN_JOIN = and_(
 CAN_LEAVE = and_(IS_ROSTER_OPEN, IS_PARTICIPANT)
 CAN_EDIT = and_(IS_GUIDE, or_(IS_PUBLISHED, IS_DRAFT))
 CAN_OPEN_CHAT = and_(~IS_DRAFT, or_(IS_GUIDE, IS_PARTICIPANT))
+HAS_COMPLETION_OFFERS = and_(
+    IS_COMPLETED, Trip.end_date + OFFER_LIFETIME_DAYS >= REGION_TODAY, or_(IS_GUIDE, IS_PARTICIPANT)
+)
+
+# Needs `Track` joined. A guide's own upload reaches the participants before it is moderated.
+IS_TRACK_VISIBLE = or_(
+    track_access.IS_VISIBLE,
+    and_(
+        Track.status == inline_enum(ApprovalStatus.PENDING),
+        Track.author_id == Trip.guide_id,
+        IS_PARTICIPANT,
+    ),
+)

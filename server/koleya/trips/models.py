@@ -10,6 +10,7 @@ from koleya.clubs.models import Club
 from koleya.core.models import Base, CreatedAt, UuidPrimaryKey
 from koleya.garage.models import Vehicle
 from koleya.regions.models import Region
+from koleya.tracks.models import Track
 from koleya.users.models import User
 
 
@@ -31,6 +32,11 @@ class ReviewTarget(StrEnum):
     TRIP = "trip"
 
 
+class CompletionOffer(StrEnum):
+    ODOMETER = "odometer"
+    STORY = "story"
+
+
 class Trip(Base):
     __tablename__ = "trips"
     __table_args__ = (
@@ -44,6 +50,7 @@ class Trip(Base):
         ),
         Index(None, "guide_id", "start_date", "id"),
         Index(None, "club_id", "start_date", "id", postgresql_where=text("club_id IS NOT NULL")),
+        Index(None, "track_id", postgresql_where=text("track_id IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -66,6 +73,7 @@ class Trip(Base):
     lodging: Mapped[str]
     price: Mapped[int] = mapped_column(BigInteger)
     cover_url: Mapped[str | None]
+    track_id: Mapped[UUID | None] = mapped_column(ForeignKey(Track.id, ondelete="SET NULL"))
     visibility: Mapped[TripVisibility]
     # Set only while `visibility` is `club`. Null after the club is deleted.
     club_id: Mapped[UUID | None] = mapped_column(ForeignKey(Club.id, ondelete="SET NULL"))
@@ -125,6 +133,15 @@ class RosterRemoval(TripUserLink):
 
     __tablename__ = "trip_roster_removals"
     __table_args__ = (Index(None, "trip_id"),)
+
+
+class OfferAnswer(TripUserLink):
+    """The user accepted or declined an offer of the completed trip."""
+
+    __tablename__ = "trip_offer_answers"
+    __table_args__ = (Index(None, "trip_id"),)
+
+    offer: Mapped[CompletionOffer] = mapped_column(primary_key=True)
 
 
 class TripReview(Base):

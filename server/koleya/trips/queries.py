@@ -1,18 +1,28 @@
 """Reads of one trip, and the lock that every write to a trip starts with."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, bindparam, case, func, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, case, exists, func, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
 from koleya.clubs.models import Club
-from koleya.core.database import VIEWER_ID, Row, build_json_object, fetch_row, fetch_rows
+from koleya.core.database import (
+    VIEWER_ID,
+    Row,
+    build_json_object,
+    fetch_row,
+    fetch_rows,
+    inline_enum,
+)
 from koleya.core.errors import ForbiddenError, NotFoundError
 from koleya.core.resources import Session
 from koleya.garage.models import Vehicle
 from koleya.regions.models import Region
+from koleya.tracks.models import Track
 from koleya.trips import access
-from koleya.trips.models import Participation, Trip, WaitlistEntry
+from koleya.trips.models import CompletionOffer, OfferAnswer, Participation, Trip, WaitlistEntry
 from koleya.trips.summaries import MY_TRIP_COLUMNS, select_summaries
 from koleya.users.models import User
 
@@ -50,6 +60,28 @@ WAITLIST_POSITION = (
     .where(WaitlistEntry.sequence_number <= MY_ENTRY.sequence_number)
 )
 
+VISIBLE_TRACK_ID = (
+    select(Track.id)
+    .where(Track.id == Trip.track_id, access.IS_TRACK_VISIBLE)
+    .correlate(Trip)
+    .scalar_subquery()
+)
+
+
+def select_open_offer(offer: CompletionOffer) -> ColumnElement[Any]:
+    """Select `offer` while the viewer can answer it, and null otherwise."""
+    is_answered = exists().where(
+        OfferAnswer.user_id == VIEWER_ID,
+        OfferAnswer.trip_id == Trip.id,
+        OfferAnswer.offer == inline_enum(offer),
+    )
+    return case((and_(access.HAS_COMPLETION_OFFERS, ~is_answered), inline_enum(offer)))
+
+
+OPEN_OFFERS = func.array_remove(
+    array([select_open_offer(offer) for offer in CompletionOffer]), None
+)
+
 PERMISSION_COLUMNS = (
     access.IS_GUIDE.label("is_guide"),
     access.CAN_JOIN.label("can_join"),
@@ -77,6 +109,8 @@ SELECT_DETAIL = (
         Trip.club_id,
         Region.time_zone,
         TRIP_CLUB.label("club"),
+        VISIBLE_TRACK_ID.label("track_id"),
+        OPEN_OFFERS.label("completion_offers"),
         case((access.IS_GUIDE, Trip.invite_token)).label("invite_token"),
         MY_VEHICLE.label("my_vehicle"),
         WAITLIST_COUNT.label("waitlist_count"),

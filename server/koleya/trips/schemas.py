@@ -19,7 +19,7 @@ from koleya.core.schemas import (
     Text,
 )
 from koleya.core.vehicle_types import VehicleType
-from koleya.trips.models import ReviewTarget, TripStatus, TripVisibility
+from koleya.trips.models import CompletionOffer, ReviewTarget, TripStatus, TripVisibility
 from koleya.users.schemas import UserSummary
 
 Title = Annotated[Text, Field(min_length=3, max_length=80)]
@@ -65,6 +65,7 @@ class TripCreate(ApiModel):
     lodging: ShortText = ""
     price: Money = 0
     cover_url: PhotoUrl | None = None
+    track_id: UUID | None = None
     visibility: TripVisibility = TripVisibility.OPEN
     club_id: UUID | None = None
     status: EditableStatus = TripStatus.PUBLISHED
@@ -87,6 +88,7 @@ class TripUpdate(PatchModel):
     lodging: Omittable[ShortText] = None
     price: Omittable[Money] = None
     cover_url: PhotoUrl | None = None
+    track_id: UUID | None = None
     visibility: Omittable[TripVisibility] = None
     club_id: UUID | None = None
     status: Omittable[Literal[TripStatus.PUBLISHED]] = None
@@ -169,6 +171,10 @@ class TripDetail(MyTrip):
     lodging: str
     club_id: UUID | None
     club: TripClub | None
+    # Null when the viewer may not see the track.
+    track_id: UUID | None
+    # The offers that the viewer has not answered yet.
+    completion_offers: list[CompletionOffer]
     # Returned only to the guide.
     invite_token: str | None
     participants: list[UserSummary]

@@ -16,6 +16,7 @@ from koleya.trips.models import Trip, TripStatus, TripVisibility
 from koleya.trips.queries import lock_visible_trip
 from koleya.trips.schemas import TripCreate, TripUpdate
 from koleya.trips.seats import fill_seats_from_waitlist
+from koleya.trips.tracks import validate_track
 from koleya.trips.validation import (
     validate_club,
     validate_end_date,
@@ -25,7 +26,7 @@ from koleya.trips.validation import (
 from koleya.users.models import User
 
 MEDIA_SUBJECT_TYPE = "trip"
-NULLABLE_FIELDS = frozenset({"meet_time", "cover_url", "club_id"})
+NULLABLE_FIELDS = frozenset({"meet_time", "cover_url", "track_id", "club_id"})
 AUDIENCE_FIELDS = {"visibility", "club_id"}
 
 
@@ -48,6 +49,7 @@ async def handle_publication(session: Session, guide_id: UUID, trip: Trip) -> No
 async def create_trip(session: Session, guide_id: UUID, request: TripCreate) -> Trip:
     region = await get_region(session, request.region_id)
     validate_end_date(request.start_date, request.end_date)
+    await validate_track(session, guide_id, request.track_id)
     values = request.model_dump()
     if request.visibility == TripVisibility.CLUB:
         await validate_club(session, guide_id, request.club_id)
@@ -115,6 +117,7 @@ async def validate_changes(session: Session, guide_id: UUID, trip: Trip, changes
         validate_start_date(start_date, region)
     validate_end_date(start_date, changes.get("end_date", trip.end_date))
     validate_seats(changes.get("seats", trip.seats), trip.participant_count)
+    await validate_track(session, guide_id, changes.get("track_id"))
     is_club_trip = changes.get("visibility", trip.visibility) == TripVisibility.CLUB
     if is_club_trip and {*AUDIENCE_FIELDS, "status"} & changes.keys():
         await validate_club(session, guide_id, changes.get("club_id", trip.club_id))

@@ -86,6 +86,7 @@ async def add_trips(user, other_user, third_user):
     await create_joined_trip(user, [other_user], coverUrl=await upload_photo(user))
     guided_trip = await create_completed_trip(user, [other_user], coverUrl=await upload_photo(user))
     await review_trip(other_user, guided_trip)
+    await user.delete(f"/trips/{guided_trip['id']}/completion-offers/story")
     await review_trip(user, await create_completed_trip(other_user, [user]))
     await open_invite(user, await create_trip(other_user, visibility="link"))
     full_trip = await create_joined_trip(other_user, [third_user], seats=1)

@@ -6,7 +6,8 @@ from fastapi import APIRouter, Body, Depends
 from koleya.auth.dependencies import CurrentViewer
 from koleya.core.database import Row
 from koleya.core.dependencies import WriteSession
-from koleya.trips import participation, queries
+from koleya.trips import completion_offers, participation, queries
+from koleya.trips.models import CompletionOffer
 from koleya.trips.routers.trips import InviteTokenQuery
 from koleya.trips.schemas import JoinRequest, TripDetail, VehicleChoice
 
@@ -56,3 +57,10 @@ async def join_trip_waitlist(
 @router.delete("/waitlist", status_code=204)
 async def leave_trip_waitlist(viewer: CurrentViewer, session: WriteSession, id: UUID) -> None:
     await participation.leave_waitlist(session, viewer.id, id)
+
+
+@router.delete("/completion-offers/{offer}", status_code=204)
+async def close_completion_offer(
+    viewer: CurrentViewer, session: WriteSession, id: UUID, offer: CompletionOffer
+) -> None:
+    await completion_offers.answer_offer(session, viewer.id, id, offer)
