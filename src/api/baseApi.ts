@@ -7,6 +7,12 @@ import { type ApiError, toApiError } from './errors';
 export const CACHE_STORAGE_KEY = 'cache';
 const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
 
+/**
+ * The options of a query that is current on every screen. As defaults of the API, they would make
+ * RTK Query delete the responses of closed screens, which offline reading needs.
+ */
+export const REFETCH_ON_RESUME = { refetchOnFocus: true, refetchOnReconnect: true };
+
 export interface ApiRequest {
   url: string;
   method?: string;
@@ -31,8 +37,6 @@ export const baseApi = createApi({
   baseQuery: sendRequest,
   keepUnusedDataFor: CACHE_LIFETIME_SECONDS,
   refetchOnMountOrArgChange: true,
-  refetchOnReconnect: true,
-  refetchOnFocus: true,
   extractRehydrationInfo(action) {
     const { type, key, payload } = action as { type: string; key?: string; payload?: object };
     if (type === REHYDRATE && key === CACHE_STORAGE_KEY && payload) {

@@ -17,6 +17,7 @@ export function createListState<Item>(
     isFetching,
     isLoadingMore: false,
     hasMore: false,
+    canRefetchInPlace: true,
     loadMore: () => undefined,
     refetch: async () => refetch?.(),
   };

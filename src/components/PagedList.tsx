@@ -15,6 +15,7 @@ import { Stack } from './Stack';
 import { ErrorState } from './states/ErrorState';
 import { Skeleton } from './states/Skeleton';
 import { useBottomPadding } from './useBottomPadding';
+import { useRefetchOnResume } from './useRefetchOnResume';
 import { useRefreshControl } from './useRefreshControl';
 
 const GRID_INSET = spacing.md / 2;
@@ -41,6 +42,7 @@ export function PagedList<Item extends { id: string }>({
   const isOnline = useIsOnline();
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(list.refetch);
+  useRefetchOnResume(list.canRefetchInPlace ? list.refetch : undefined);
   const items = isAccessError(list.error) ? undefined : list.items;
   const hasFailed = Boolean(list.error) && !list.isFetching;
   const inset = layout === 'grid' ? GRID_INSET : 0;
@@ -53,7 +55,7 @@ export function PagedList<Item extends { id: string }>({
     return hasFailed ? (
       <ErrorState error={list.error} onRetry={list.refetch} />
     ) : (
-      <Skeleton shape={layout === 'rows' ? 'rows' : 'cards'} />
+      <Skeleton shape={layout} />
     );
   }
 

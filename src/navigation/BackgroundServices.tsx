@@ -1,3 +1,4 @@
+import { REFETCH_ON_RESUME } from '../api/baseApi';
 import { useGetMeQuery, useListRegionsQuery } from '../api/generated';
 import { usePushNotifications } from '../screens/notifications/usePushNotifications';
 import { useChatSync } from '../store/chats/useChatSync';
@@ -5,8 +6,8 @@ import { useGarageSync } from '../store/garage/useGarageSync';
 
 /** The work that runs for as long as a user is signed in, whichever screen is open. */
 export function BackgroundServices(): null {
-  useGetMeQuery();
-  useListRegionsQuery(undefined, { refetchOnFocus: false });
+  useGetMeQuery(undefined, REFETCH_ON_RESUME);
+  useListRegionsQuery(undefined, { refetchOnReconnect: true });
   useGarageSync();
   useChatSync();
   usePushNotifications();

@@ -9,6 +9,11 @@ export function selectIsOnline(state: RootState): boolean {
   return state.api.config.online;
 }
 
+/** True while the app is online and in the foreground. */
+export function selectIsActive(state: RootState): boolean {
+  return state.api.config.online && state.api.config.focused;
+}
+
 /** Reports connectivity and foreground changes to RTK Query. Returns the unsubscribe function. */
 export function watchConnectivity(store: AppStore, apiUrl: string): () => void {
   // The default probe asks a Google host, which can be blocked where the API is reachable.

@@ -4,6 +4,7 @@ import { isAccessError } from '../../api/errors';
 import { AppBar } from '../AppBar';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
+import { useRefetchOnResume } from '../useRefetchOnResume';
 import { ErrorState } from './ErrorState';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
@@ -26,6 +27,7 @@ export function QueryScreen<Data>({
   children,
 }: QueryScreenProps<Data>): ReactElement {
   const { currentData, error, isFetching, refetch } = query;
+  useRefetchOnResume(refetch);
   if (currentData !== undefined && !isAccessError(error)) {
     return <Screen>{children(currentData)}</Screen>;
   }

@@ -7,7 +7,7 @@ import { radius, spacing } from '../../theme/tokens';
 import { Card, RowGroup } from '../Card';
 import { Row, Stack } from '../Stack';
 
-export type SkeletonShape = 'cards' | 'rows' | 'detail';
+export type SkeletonShape = 'cards' | 'rows' | 'grid' | 'detail';
 
 interface BlockProps {
   height: number;
@@ -48,22 +48,56 @@ function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
   );
 }
 
+function SkeletonCard(): ReactElement {
+  return (
+    <Card>
+      <Block height={124} borderRadius={0} />
+      <TextLines />
+    </Card>
+  );
+}
+
+function SkeletonGridRow(): ReactElement {
+  return (
+    <Row gap="md">
+      <Stack isFlexible>
+        <SkeletonCard />
+      </Stack>
+      <Stack isFlexible>
+        <SkeletonCard />
+      </Stack>
+    </Row>
+  );
+}
+
+const SHAPES: Record<SkeletonShape, ReactElement> = {
+  cards: (
+    <>
+      <SkeletonCard />
+      <SkeletonCard />
+    </>
+  ),
+  rows: <SkeletonRows rowCount={5} />,
+  grid: (
+    <>
+      <SkeletonGridRow />
+      <SkeletonGridRow />
+    </>
+  ),
+  detail: (
+    <>
+      <SkeletonCard />
+      <SkeletonRows rowCount={3} />
+    </>
+  ),
+};
+
 /** A placeholder in the shape of the content that is loading. */
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack accessible tabIndex={0} role="progressbar" aria-label={t('common.loading')}>
-      {shape === 'rows' ? (
-        <SkeletonRows rowCount={5} />
-      ) : (
-        Array.from({ length: shape === 'cards' ? 2 : 1 }, (_, index) => (
-          <Card key={index}>
-            <Block height={124} borderRadius={0} />
-            <TextLines />
-          </Card>
-        ))
-      )}
-      {shape === 'detail' && <SkeletonRows rowCount={3} />}
+      {SHAPES[shape]}
     </Stack>
   );
 }

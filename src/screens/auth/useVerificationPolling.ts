@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { REFETCH_ON_RESUME } from '../../api/baseApi';
 import { isAccessError, isNetworkError } from '../../api/errors';
 import { api, useGetVerificationQuery } from '../../api/generated';
 import { useToast } from '../../components/Toast';
@@ -41,7 +42,7 @@ export function useVerificationPolling(id: string): VerificationPolling {
   const isSettled = (cached.data?.status ?? 'waiting') !== 'waiting' || isAccessError(cached.error);
   const { data, error, refetch } = useGetVerificationQuery(
     { id },
-    { pollingInterval: isSettled ? 0 : POLLING_INTERVAL_MS },
+    { ...REFETCH_ON_RESUME, pollingInterval: isSettled ? 0 : POLLING_INTERVAL_MS },
   );
 
   useEffect(() => {

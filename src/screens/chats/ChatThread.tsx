@@ -21,6 +21,7 @@ import { ErrorState } from '../../components/states/ErrorState';
 import { Skeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { useBlockActions } from '../../components/useBlockActions';
+import { useRefetchOnResume } from '../../components/useRefetchOnResume';
 import { spacing } from '../../theme/tokens';
 import { Composer } from './thread/Composer';
 import { MessageList } from './thread/MessageList';
@@ -36,7 +37,12 @@ function useModeratorLabel(chat: ChatDetail | undefined): string {
   return t(trip?.guideBadge === 'top_guide' ? 'chats.roles.topGid' : 'chats.roles.guide');
 }
 
-function Placeholder({ thread }: { thread: ThreadState }): ReactElement {
+interface PlaceholderProps {
+  thread: ThreadState;
+  onRetry: () => void;
+}
+
+function Placeholder({ thread, onRetry }: PlaceholderProps): ReactElement {
   const { t } = useTranslation();
   if (thread.isLoaded && !isAccessError(thread.error)) {
     return (
@@ -48,7 +54,7 @@ function Placeholder({ thread }: { thread: ThreadState }): ReactElement {
     );
   }
   return thread.error ? (
-    <ErrorState error={thread.error} onRetry={thread.refetch} />
+    <ErrorState error={thread.error} onRetry={onRetry} />
   ) : (
     <Skeleton shape="rows" />
   );
@@ -74,7 +80,8 @@ function BlockedPeerNotice({ peer }: { peer: UserSummary }): ReactElement {
 
 /** A chat's messages and its input. It fills its parent, down to the bottom of the screen. */
 export function ChatThread({ chatId }: { chatId: string }): ReactElement {
-  const chat = useGetChatQuery({ id: chatId }).currentData;
+  const { currentData: chat, refetch: refetchChat } = useGetChatQuery({ id: chatId });
+  useRefetchOnResume(refetchChat);
   const thread = useThread(chatId);
   const moderatorLabel = useModeratorLabel(chat);
   // The keyboard covers the home bar, so the input's inset is not needed above it.
@@ -98,7 +105,10 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
         <MessageList key={chatId} chat={chat} thread={thread} moderatorLabel={moderatorLabel} />
       ) : (
         <ScrollBody>
-          <Placeholder thread={thread} />
+          <Placeholder
+            thread={thread}
+            onRetry={() => Promise.all([thread.refetch(), refetchChat()])}
+          />
         </ScrollBody>
       )}
       {hasAccess && (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RelatedUser } from '../../api/generated';
-import { type PagedListState, usePagedList } from '../../api/usePagedList';
+import { createListState } from '../../api/createListState';
+import { usePagedList } from '../../api/usePagedList';
 import { AppBar } from '../../components/AppBar';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -18,19 +18,6 @@ import type { SearchResult } from './useFriendSearch';
 const RELATION_TABS = ['following', 'followers'] as const;
 
 type Tab = (typeof RELATION_TABS)[number] | 'found';
-
-function toListState({ users }: SearchResult): PagedListState<RelatedUser> {
-  return {
-    items: users,
-    error: undefined,
-    isFetching: false,
-    isLoadingMore: false,
-    hasMore: false,
-    loadMore: () => {},
-    // Repeating a look-up would use the daily limit.
-    refetch: async () => {},
-  };
-}
 
 export function FriendsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +43,7 @@ export function FriendsScreen(): ReactElement {
     <Screen>
       <AppBar title={t('friends.title')} onBack={navigation.goBack} />
       <PagedList
-        list={tab === 'found' && result ? toListState(result) : relations}
+        list={tab === 'found' && result ? createListState(result.users) : relations}
         layout="rows"
         renderItem={friend =>
           tab === 'found' ? <FoundFriendRow user={friend} /> : <FriendRow user={friend} />

@@ -36,7 +36,10 @@ export function PlaceSearch({ onSelect }: PlaceSearchProps): ReactElement {
 function SearchResults({ query, onSelect }: PlaceSearchProps & { query: string }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { currentData, error, isFetching, refetch } = useListPlacesQuery({ query });
+  const { currentData, error, isFetching, refetch } = useListPlacesQuery(
+    { query },
+    { refetchOnReconnect: true },
+  );
   if (!currentData) {
     return error && !isFetching ? (
       <Row isSpread>

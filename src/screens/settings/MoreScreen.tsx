@@ -16,6 +16,7 @@ import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Row } from '../../components/Stack';
+import { useRefetchOnResume } from '../../components/useRefetchOnResume';
 import { UserRow } from '../../components/UserRow';
 import { formatPhone } from '../../lib/phones';
 import { useCurrentUser } from '../../store/hooks';
@@ -36,7 +37,8 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { data: statistics } = useGetMyStatisticsQuery();
+  const { data: statistics, refetch } = useGetMyStatisticsQuery();
+  useRefetchOnResume(refetch);
   const unreadCount = useUnreadMessageCount();
   const summary = statistics
     ? [

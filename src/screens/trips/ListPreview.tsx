@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useRefetchOnResume } from '../../components/useRefetchOnResume';
 
 export const PREVIEW_LIMIT = 3;
 
@@ -30,6 +31,7 @@ export function ListPreview<Item>({
   onShowAll,
 }: ListPreviewProps<Item>): ReactElement {
   const { t } = useTranslation();
+  useRefetchOnResume(query.refetch);
   const page = query.currentData;
   const showAll = { label: t('trips.showAll'), onPress: onShowAll };
   return (

@@ -2,9 +2,12 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isAccessError } from '../../../api/errors';
 import { type ChatDetail, useGetChatQuery } from '../../../api/generated';
 import { AppBar } from '../../../components/AppBar';
-import { QueryScreen } from '../../../components/states/QueryScreen';
+import { Screen } from '../../../components/Screen';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { ErrorState } from '../../../components/states/ErrorState';
 import { useChatTitle } from '../chatText';
 import { ChatThread } from '../ChatThread';
 import { ChatMenu } from './ChatMenu';
@@ -28,15 +31,24 @@ function ChatBar({ chat }: { chat: ChatDetail }): ReactElement {
 export function ChatScreen({ route }: StaticScreenProps<{ chatId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useGetChatQuery({ id: route.params.chatId });
+  const { chatId } = route.params;
+  const { currentData: chat, error, refetch } = useGetChatQuery({ id: chatId });
+  const hasAccess = !isAccessError(error);
+  // The thread mounts without the chat, so that the messages do not wait for that request.
   return (
-    <QueryScreen query={query} title={t('chats.chat')} skeleton="rows" onBack={navigation.goBack}>
-      {chat => (
-        <>
-          <ChatBar chat={chat} />
-          <ChatThread chatId={chat.id} />
-        </>
+    <Screen>
+      {chat && hasAccess ? (
+        <ChatBar chat={chat} />
+      ) : (
+        <AppBar title={t('chats.chat')} onBack={navigation.goBack} />
       )}
-    </QueryScreen>
+      {hasAccess ? (
+        <ChatThread chatId={chatId} />
+      ) : (
+        <ScrollBody>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollBody>
+      )}
+    </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { selectUnsentMessages } from '../../../store/chats/outbox';
 import { getLastSequence } from '../../../store/chats/thread';
 import { loadMissedMessages, loadOlderMessages, threadApi } from '../../../store/chats/threadApi';
 import { useSocket, useSocketEvent } from '../../../store/chats/useSocket';
+import { selectIsActive } from '../../../store/connectivity';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../../store/hooks';
 import { createThreadRows, type ThreadRow } from './threadRows';
 
@@ -56,7 +57,7 @@ function useCatchUp(chatId: string, trigger: string): void {
 function useReadReceipt(chatId: string, sequence: number): void {
   const [markChatRead] = useMarkChatReadMutation();
   const isScreenFocused = useIsFocused();
-  const isAppActive = useAppSelector(({ api }) => api.config.focused && api.config.online);
+  const isAppActive = useAppSelector(selectIsActive);
   useEffect(() => {
     if (isScreenFocused && isAppActive && sequence > 0) {
       void markChatRead({ id: chatId, readPosition: { sequence } });
@@ -67,11 +68,8 @@ function useReadReceipt(chatId: string, sequence: number): void {
 /** A chat's stored and unsent messages, kept current and marked as read while they are shown. */
 export function useThread(chatId: string): ThreadState {
   const dispatch = useAppDispatch();
-  // A refetch would drop the older pages, so a loaded thread catches up instead.
-  const { currentData: thread, ...query } = threadApi.useGetThreadQuery(chatId, {
-    refetchOnFocus: false,
-    refetchOnReconnect: false,
-  });
+  // A refetch would drop the older pages, so on resume a loaded thread catches up instead.
+  const { currentData: thread, ...query } = threadApi.useGetThreadQuery(chatId);
   const unsentMessages = useAppSelector(selectUnsentMessages);
   const [olderStatus, setOlderStatus] = useState<ThreadState['olderStatus']>('idle');
   const lastSequence = thread ? getLastSequence(thread) : 0;

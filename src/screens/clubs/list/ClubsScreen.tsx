@@ -1,9 +1,8 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../../api/generated';
 import { usePagedList } from '../../../api/usePagedList';
 import { AppBar } from '../../../components/AppBar';
 import { RowGroup } from '../../../components/Card';
@@ -15,20 +14,21 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
-import { useAppDispatch } from '../../../store/hooks';
 import { ClubRow } from './ClubRow';
 
 export function ClubsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const clubs = usePagedList('listClubs', { query });
   const openEditor = (): void => navigation.navigate('NewClub');
 
   // The tab stays mounted while unread counts, decisions and the user's regions change elsewhere.
-  useFocusEffect(useCallback(() => void dispatch(api.util.invalidateTags(['clubs'])), [dispatch]));
+  useEffect(
+    () => navigation.addListener('focus', () => clubs.canRefetchInPlace && clubs.refetch()),
+    [navigation, clubs],
+  );
 
   const ownClubs = clubs.items?.filter(club => club.role) ?? [];
   const otherClubs = clubs.items?.filter(club => !club.role);

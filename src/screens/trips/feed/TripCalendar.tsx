@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addRefetch } from '../../../api/addRefetch';
 import { useGetCalendarDaysQuery } from '../../../api/generated';
 import { usePagedList } from '../../../api/usePagedList';
 import { MonthGrid } from '../../../components/MonthGrid';
@@ -31,7 +32,7 @@ export function TripCalendar({ filters }: { filters: TripFilters }): ReactElemen
 
   return (
     <PagedList
-      list={{ ...trips, refetch: () => Promise.all([trips.refetch(), daysQuery.refetch()]) }}
+      list={addRefetch(trips, daysQuery.refetch)}
       layout="rows"
       header={
         <>

@@ -17,6 +17,7 @@ import { StatCard } from '../../../components/StatCard';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { Skeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/Text';
+import { useRefetchOnResume } from '../../../components/useRefetchOnResume';
 import { formatNumber } from '../../../lib/numbers';
 import { GuideBadge } from '../GuideBadge';
 import { ListPreview, PREVIEW_LIMIT } from '../ListPreview';
@@ -32,6 +33,7 @@ export function GuideProfileSection({ userId }: { userId: string }): ReactElemen
     isFetching,
     refetch,
   } = useGetGuideProfileQuery({ id: userId });
+  useRefetchOnResume(refetch);
   if (!profile) {
     return error && !isFetching ? (
       <ErrorState error={error} onRetry={refetch} />
