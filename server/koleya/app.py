@@ -17,6 +17,8 @@ from koleya.core.settings import Settings
 from koleya.routers import ROUTERS
 
 MAXIMUM_JSON_BODY_BYTES = 1024 * 1024
+# The default of 700 allocations runs the collector several times within one chat broadcast.
+GARBAGE_COLLECTION_THRESHOLDS = (50_000, 20, 100)
 
 
 def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -26,6 +28,7 @@ def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         # Excludes start-up objects from garbage collection, which shortens its pauses.
         gc.freeze()
+        gc.set_threshold(*GARBAGE_COLLECTION_THRESHOLDS)
         listener = asyncio.create_task(resources.socket_hub.listen_for_disconnections())
         yield
         listener.cancel()
@@ -42,7 +45,7 @@ def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     api.state.resources = resources
     api.state.adapters = adapters
-    api.add_middleware(GZipMiddleware, minimum_size=1_000, compresslevel=1)
+    api.add_middleware(GZipMiddleware, minimum_size=1_000, compresslevel=6)
     api.add_middleware(BodyLimitMiddleware, max_body_size=MAXIMUM_JSON_BODY_BYTES)
     register_error_handlers(api)
     for router in ROUTERS:

@@ -4,32 +4,45 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import literal, select
+from sqlalchemy import Text, Uuid, bindparam, cast, func, select
 
 from koleya.chats.models import Chat, ChatMember, Message
+from koleya.chats.queries import CHAT_ID
 from koleya.chats.schemas import ChatMessage
-from koleya.core.database import insert_once
+from koleya.core.database import fetch_values, insert_once
 from koleya.core.realtime import emit_to_users
 from koleya.core.resources import Session
 from koleya.users.access import has_blocked
 from koleya.users.models import User
 from koleya.users.schemas import UserSummary
 
+LOCK_CHAT = (
+    select(Chat)
+    .where(Chat.id == CHAT_ID)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+# One array of text: a region chat has thousands of members, and a UUID object for each is slow.
+RECIPIENT_IDS = select(cast(ChatMember.user_id, Text)).where(
+    ChatMember.chat_id == CHAT_ID,
+    ~has_blocked(ChatMember.user_id, bindparam("sender_id", type_=Uuid)),
+)
+SELECT_RECIPIENT_IDS = select(func.array(RECIPIENT_IDS.scalar_subquery()))
+
 
 async def lock_chat(session: Session, chat_id: UUID) -> Chat | None:
     """Lock the chat until the commit, so that messages become visible in sequence order."""
-    return await session.get(
-        Chat, chat_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return await session.scalar(LOCK_CHAT, {"chat_id": chat_id})
 
 
 async def list_recipient_ids(
     session: Session, chat_id: UUID, sender_id: UUID | None = None
-) -> Iterable[UUID]:
-    statement = select(ChatMember.user_id).where(ChatMember.chat_id == chat_id)
-    if sender_id is not None:
-        statement = statement.where(~has_blocked(ChatMember.user_id, literal(sender_id)))
-    return await session.scalars(statement)
+) -> Iterable[str]:
+    arrays: list[list[str]] = await fetch_values(
+        session, SELECT_RECIPIENT_IDS, chat_id=chat_id, sender_id=sender_id
+    )
+    return arrays[0]
 
 
 async def serialize_message(session: Session, message: Message) -> ChatMessage:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, literal, select, update
+from sqlalchemy import Boolean, Uuid, bindparam, delete, exists, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from koleya.chats.delivery import append_message, list_recipient_ids, lock_chat
@@ -17,6 +17,7 @@ from koleya.chats.models import (
 )
 from koleya.chats.schemas import ChatReference
 from koleya.chats.unread import count_unread
+from koleya.core.database import execute_statement, fetch_values
 from koleya.core.errors import ConflictError
 from koleya.core.realtime import emit_to_users
 from koleya.core.resources import Session
@@ -36,6 +37,35 @@ __all__ = [
     "set_region_chats",
 ]
 
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+MEMBER_CHAT_ID = bindparam("member_chat_id", type_=Uuid)
+IS_MODERATOR = bindparam("is_moderator", type_=Boolean)
+
+INSERT_CHAT = insert(Chat).on_conflict_do_nothing()
+SELECT_GROUP_KIND = select(Chat.kind).where(
+    Chat.id == bindparam("ref_id"), ~exists().where(Region.id == Chat.id)
+)
+UPSERT_MEMBER = (
+    insert(ChatMember)
+    .values(
+        chat_id=MEMBER_CHAT_ID,
+        user_id=MEMBER_ID,
+        can_moderate=IS_MODERATOR,
+        last_read_sequence=select(Chat.last_sequence)
+        .where(Chat.id == MEMBER_CHAT_ID)
+        .scalar_subquery(),
+    )
+    .on_conflict_do_update(
+        index_elements=[ChatMember.user_id, ChatMember.chat_id],
+        set_={"can_moderate": IS_MODERATOR},
+    )
+)
+DELETE_MEMBER = (
+    delete(ChatMember)
+    .where(ChatMember.chat_id == MEMBER_CHAT_ID, ChatMember.user_id == MEMBER_ID)
+    .returning(ChatMember.user_id)
+)
+
 
 async def create_chat(session: Session, kind: ChatKind, ref_id: UUID, title: str) -> None:
     """Create the chat of a trip or a club. Repeating the call changes nothing.
@@ -43,11 +73,8 @@ async def create_chat(session: Session, kind: ChatKind, ref_id: UUID, title: str
     Call it when the record is inserted, even as a draft: clients choose `ref_id`, and this
     refuses one that would give access to another chat.
     """
-    await session.execute(
-        insert(Chat).values(id=ref_id, kind=kind, title=title).on_conflict_do_nothing()
-    )
-    stored_kind = await session.scalar(select(Chat.kind).where(Chat.id == ref_id))
-    if stored_kind != kind or await session.get(Region, ref_id) is not None:
+    await execute_statement(session, INSERT_CHAT, id=ref_id, kind=kind, title=title)
+    if await fetch_values(session, SELECT_GROUP_KIND, ref_id=ref_id) != [kind]:
         raise ConflictError("id_conflict", f"id {ref_id} is already in use")
 
 
@@ -67,27 +94,14 @@ async def add_chat_member(
     session: Session, chat_id: UUID, user_id: UUID, *, can_moderate: bool = False
 ) -> None:
     """Add a member, for whom earlier messages count as read, or update `can_moderate`."""
-    last_sequence = select(Chat.last_sequence).where(Chat.id == chat_id).scalar_subquery()
-    await session.execute(
-        insert(ChatMember)
-        .values(
-            chat_id=chat_id,
-            user_id=user_id,
-            can_moderate=can_moderate,
-            last_read_sequence=last_sequence,
-        )
-        .on_conflict_do_update(
-            index_elements=[ChatMember.user_id, ChatMember.chat_id],
-            set_={"can_moderate": can_moderate},
-        )
+    await execute_statement(
+        session, UPSERT_MEMBER, member_chat_id=chat_id, member_id=user_id, is_moderator=can_moderate
     )
 
 
 async def remove_chat_member(session: Session, chat_id: UUID, user_id: UUID) -> None:
-    removed_ids = await session.scalars(
-        delete(ChatMember)
-        .where(ChatMember.chat_id == chat_id, ChatMember.user_id == user_id)
-        .returning(ChatMember.user_id)
+    removed_ids = await fetch_values(
+        session, DELETE_MEMBER, member_chat_id=chat_id, member_id=user_id
     )
     emit_to_users(session, removed_ids, "chat:removed", ChatReference(chat_id=chat_id))
 

@@ -1,10 +1,20 @@
 """Helpers for statements that are built once and executed with bound parameters."""
 
 from enum import StrEnum
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, Executable, Uuid, bindparam, func, literal_column
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    CursorResult,
+    Executable,
+    Uuid,
+    bindparam,
+    func,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from koleya.core.errors import ConflictError
@@ -31,12 +41,23 @@ def build_json_object(**columns: Any) -> ColumnElement[Any]:
     return func.json_build_object(*arguments, type_=JSON)
 
 
+async def execute_statement(
+    session: Session, statement: Executable, **parameters: Any
+) -> CursorResult[*tuple[Any, ...]]:
+    """Bypass the ORM: objects that `session` has loaded do not see what `statement` writes."""
+    if not session.in_transaction():
+        return await session.resources.execute_read(statement, parameters)
+    await session.flush()
+    return await (await session.connection()).execute(statement, parameters)
+
+
+async def fetch_values(session: Session, statement: Executable, **parameters: Any) -> list[Any]:
+    """Return the first column of every row."""
+    return list((await execute_statement(session, statement, **parameters)).scalars())
+
+
 async def fetch_rows(session: Session, statement: Executable, **parameters: Any) -> list[Row]:
-    if session.in_transaction():
-        await session.flush()
-        result = await (await session.connection()).execute(statement, parameters)
-    else:
-        result = await session.resources.execute_read(statement, parameters)
+    result = await execute_statement(session, statement, **parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
@@ -46,6 +67,13 @@ async def fetch_row(session: Session, statement: Executable, **parameters: Any) 
     return rows[0] if rows else None
 
 
+@cache
+def build_insert_once(model: type[Base]) -> Executable:
+    statement = insert(model).on_conflict_do_nothing(index_elements=["id"]).returning(model)
+    # With parameters, the ORM would otherwise take the path of a bulk insertion.
+    return statement.execution_options(dml_strategy="orm")
+
+
 async def insert_once(
     session: Session, model: type[Model], values: Row, *, owner_column: str
 ) -> tuple[Model, bool]:
@@ -53,8 +81,7 @@ async def insert_once(
 
     A repeated request gets the existing record. An `id` of another owner is refused.
     """
-    statement = insert(model).values(values).on_conflict_do_nothing(index_elements=["id"])
-    inserted = await session.scalar(statement.returning(model))
+    inserted: Model | None = await session.scalar(build_insert_once(model), values)
     if inserted is not None:
         return inserted, True
     existing = await session.get(model, values["id"])

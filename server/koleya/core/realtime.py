@@ -11,7 +11,7 @@ from koleya.core.resources import Session
 from koleya.core.schemas import ApiModel
 
 
-def get_user_room(user_id: UUID) -> str:
+def get_user_room(user_id: UUID | str) -> str:
     return f"user:{user_id}"
 
 
@@ -20,7 +20,7 @@ def get_device_room(device_id: UUID) -> str:
 
 
 def emit_to_users(
-    session: Session, user_ids: Iterable[UUID], event: str, payload: ApiModel
+    session: Session, user_ids: Iterable[UUID | str], event: str, payload: ApiModel
 ) -> None:
     rooms = [get_user_room(user_id) for user_id in user_ids]
     data = payload.model_dump(mode="json", by_alias=True)

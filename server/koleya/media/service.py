@@ -4,9 +4,23 @@ from secrets import token_hex
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, literal, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    Select,
+    Text,
+    Uuid,
+    all_,
+    any_,
+    bindparam,
+    delete,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
+from koleya.core.database import execute_statement, fetch_values
 from koleya.core.errors import InvalidInputError, UnavailableError
 from koleya.core.resources import Session
 from koleya.core.tasks import enqueue_task
@@ -18,6 +32,31 @@ from koleya.media.tasks import delete_unreferenced_media
 logger = logging.getLogger(__name__)
 
 FILE_NAME_BYTE_COUNT = 16
+
+SUBJECT_TYPE = bindparam("type", type_=Text)
+SUBJECT_ID = bindparam("id", type_=Uuid)
+URLS = bindparam("urls", type_=ARRAY(Text))
+IS_OF_SUBJECT = (MediaReference.subject_type == SUBJECT_TYPE) & (
+    MediaReference.subject_id == SUBJECT_ID
+)
+IS_REFERENCED = exists().where(IS_OF_SUBJECT, MediaReference.url == Media.url)
+
+DELETE_OTHER_REFERENCES = delete(MediaReference).where(
+    IS_OF_SUBJECT, MediaReference.url != all_(URLS)
+)
+# The lock keeps the clean-up task from deleting a photo before this transaction commits.
+LOCK_ALLOWED_URLS = (
+    select(Media.url)
+    .where(Media.url == any_(URLS), or_(Media.owner_id == bindparam("owner_id"), IS_REFERENCED))
+    .with_for_update(read=True, key_share=True)
+)
+INSERT_REFERENCES = (
+    insert(MediaReference)
+    .from_select(
+        ["subject_type", "subject_id", "url"], select(SUBJECT_TYPE, SUBJECT_ID, func.unnest(URLS))
+    )
+    .on_conflict_do_nothing()
+)
 
 
 async def create_media(
@@ -44,27 +83,16 @@ async def set_media_references(
     an expired upload, is refused with the code `photo_not_found`.
     """
     url_set = set(urls)
-    is_of_subject = (MediaReference.subject_type == subject_type) & (
-        MediaReference.subject_id == subject_id
-    )
-    await session.execute(
-        delete(MediaReference).where(is_of_subject, MediaReference.url.not_in(url_set))
-    )
+    parameters = {"type": subject_type, "id": subject_id, "urls": list(url_set)}
+    await execute_statement(session, DELETE_OTHER_REFERENCES, **parameters)
     if not url_set:
         return
-    is_referenced = exists().where(is_of_subject, MediaReference.url == Media.url)
-    # The lock keeps the clean-up task from deleting a photo before this transaction commits.
-    allowed_urls = await session.scalars(
-        select(Media.url)
-        .where(Media.url.in_(url_set), or_(Media.owner_id == owner_id, is_referenced))
-        .with_for_update(read=True, key_share=True)
-    )
+    allowed_urls = await fetch_values(session, LOCK_ALLOWED_URLS, owner_id=owner_id, **parameters)
     if refused_urls := url_set.difference(allowed_urls):
         raise InvalidInputError(
             "photo_not_found", f"{', '.join(sorted(refused_urls))}: not an upload of the author"
         )
-    rows = [{"subject_type": subject_type, "subject_id": subject_id, "url": url} for url in url_set]
-    await session.execute(insert(MediaReference).values(rows).on_conflict_do_nothing())
+    await execute_statement(session, INSERT_REFERENCES, **parameters)
 
 
 async def clear_media_references(

@@ -2,9 +2,21 @@ from collections.abc import Iterable
 from textwrap import shorten
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Uuid, all_, any_, delete, insert, literal, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Uuid,
+    all_,
+    any_,
+    bindparam,
+    delete,
+    insert,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
+from koleya.core.database import fetch_values
 from koleya.core.models import get_utc_now
 from koleya.core.resources import Session
 from koleya.core.tasks import enqueue_task
@@ -17,6 +29,25 @@ __all__ = ["NotificationKind", "delete_notifications", "mark_notifications_read"
 
 MAXIMUM_INLINE_RECIPIENTS = 50
 MAXIMUM_DETAIL_LENGTH = 300
+
+# The prefix avoids the parameter names that INSERT reserves for its columns.
+NEW_VALUES = {
+    column.name: bindparam(f"new_{column.name}", type_=column.type)
+    for column in Notification.__table__.columns
+    if column.name not in ("user_id", "read_at")
+}
+INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select(
+        ["user_id", *NEW_VALUES],
+        select(User.id, *NEW_VALUES.values()).where(
+            User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+            User.id.is_distinct_from(NEW_VALUES["actor_id"]),
+            ~has_blocked(User.id, NEW_VALUES["actor_id"]),
+        ),
+    )
+    .returning(Notification.user_id)
+)
 
 
 def bind_ids(ids: Iterable[UUID]) -> ColumnElement[list[UUID]]:
@@ -36,23 +67,18 @@ async def notify_users(
 ) -> None:
     """Store a notification for `user_ids`, except the actor and those who blocked the actor."""
     notification_id = uuid4()
-    values = {
-        "id": notification_id,
-        "kind": kind,
-        "subject_id": subject_id,
-        "subject_title": subject_title,
-        "actor_id": actor_id,
-        "detail": shorten(detail, MAXIMUM_DETAIL_LENGTH, placeholder="…"),
-        "created_at": get_utc_now(),
-    }
-    constants = [
-        literal(value, Notification.__table__.c[name].type) for name, value in values.items()
-    ]
-    rows = select(User.id, *constants).where(User.id == any_(bind_ids(user_ids)))
-    if actor_id is not None:
-        rows = rows.where(User.id != actor_id, ~has_blocked(User.id, literal(actor_id)))
-    statement = insert(Notification).from_select(["user_id", *values], rows)
-    recipient_ids = (await session.scalars(statement.returning(Notification.user_id))).all()
+    recipient_ids = await fetch_values(
+        session,
+        INSERT_NOTIFICATIONS,
+        user_ids=list(user_ids),
+        new_id=notification_id,
+        new_kind=kind,
+        new_subject_id=subject_id,
+        new_subject_title=subject_title,
+        new_actor_id=actor_id,
+        new_detail=shorten(detail, MAXIMUM_DETAIL_LENGTH, placeholder="…"),
+        new_created_at=get_utc_now(),
+    )
     if len(recipient_ids) > MAXIMUM_INLINE_RECIPIENTS:
         enqueue_task(session, deliver_notification, notification_id=notification_id)
     elif recipient_ids:

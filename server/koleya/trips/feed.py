@@ -4,6 +4,7 @@ Both list the trips of the viewer's regions, and from any region the open trips 
 the trips of the viewer's clubs and the link trips that the viewer has opened.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -19,7 +20,6 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
-    false,
     func,
     literal_column,
     or_,
@@ -45,22 +45,20 @@ from koleya.trips.validation import MAXIMUM_TRIP_DAYS
 from koleya.users.access import is_followed_by_viewer
 from koleya.users.models import Follow, User
 
-ALL_DIFFICULTIES = [1, 2, 3, 4, 5]
-
 # A lower bound that needs no region, so that every source is an index range.
 EARLIEST_START_DATE = bindparam("earliest_start_date", type_=Date)
 FIRST_DAY = bindparam("first_day", type_=Date)
 LAST_DAY = bindparam("last_day", type_=Date)
 
 IS_CANDIDATE = and_(access.IS_PUBLISHED, Trip.start_date >= EARLIEST_START_DATE)
-# COALESCE hides the filters from the planner. It would otherwise expect unknown arrays to match
-# almost no row, and plan the statement again for every request instead of reusing one plan.
+# A null array matches every trip. COALESCE also hides the filters from the planner, which would
+# expect unknown arrays to match almost no row, and plan the statement again for every request.
 MATCHES_FILTERS = func.coalesce(
     and_(
         Trip.vehicle_types.overlap(bindparam("vehicle_types", type_=ARRAY(Text))),
         Trip.difficulty == any_(bindparam("difficulties", type_=ARRAY(Integer))),
     ),
-    false(),
+    true(),
 )
 IS_LISTED = and_(IS_CANDIDATE, MATCHES_FILTERS, access.IS_VISIBLE)
 # Time zones differ by at most two dates, so a later trip needs no look-up of its region.
@@ -133,16 +131,16 @@ SELECT_DAY_COUNTS = {key: select_day_counts(is_following_only=key) for key in (F
 
 @dataclass(frozen=True)
 class TripFilters:
-    """An empty list matches every value."""
+    """An empty sequence matches every value."""
 
-    vehicle_types: list[VehicleType]
-    difficulties: list[int]
+    vehicle_types: Sequence[VehicleType]
+    difficulties: Sequence[int]
     is_following_only: bool
 
     def get_parameters(self) -> Row:
         return {
-            "vehicle_types": [member.value for member in self.vehicle_types or VehicleType],
-            "difficulties": self.difficulties or ALL_DIFFICULTIES,
+            "vehicle_types": [member.value for member in self.vehicle_types] or None,
+            "difficulties": list(self.difficulties) or None,
         }
 
 

@@ -19,8 +19,8 @@ router = APIRouter()
 
 
 async def read_filters(
-    vehicle_types: Annotated[list[VehicleType], Query(alias="vehicleTypes", default_factory=list)],
-    difficulties: Annotated[list[Difficulty], Query(default_factory=list)],
+    vehicle_types: Annotated[tuple[VehicleType, ...], Query(alias="vehicleTypes")] = (),
+    difficulties: Annotated[tuple[Difficulty, ...], Query()] = (),
     is_following_only: Annotated[bool, Query(alias="isFollowingOnly")] = False,
 ) -> TripFilters:
     return TripFilters(vehicle_types, difficulties, is_following_only)
