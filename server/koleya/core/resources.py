@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -8,13 +9,17 @@ from psycopg import AsyncRawCursor
 from pydantic_core import from_json
 from redis.asyncio import Redis
 from sqlalchemy import CursorResult, Executable
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.util import greenlet_spawn
 
 from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS, RateLimiter
 from koleya.core.settings import Settings
 from koleya.core.socket_hub import SocketHub
 
 logger = logging.getLogger(__name__)
+
+POOL_TIMEOUT_SECONDS = 30
 
 AfterCommitCallback = Callable[[], Awaitable[object]]
 
@@ -39,6 +44,7 @@ def create_read_engine(settings: Settings) -> AsyncEngine:
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         # Reads skip BEGIN and ROLLBACK, which would discard psycopg's prepared statements.
         isolation_level="AUTOCOMMIT",
@@ -59,6 +65,9 @@ class Resources:
         self.read_engine = create_read_engine(settings)
         # Shares the pool. Switching the isolation level has a cost, which the rarer writes bear.
         self.engine = self.read_engine.execution_options(isolation_level="READ COMMITTED")
+        # The pool lets a new request overtake those that wait, so under load some would starve.
+        # Reads queue here in order instead, and leave a fifth of the pool to transactions.
+        self._read_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size * 4 // 5))
         self.redis = Redis.from_url(
             settings.redis_client_url,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
@@ -72,8 +81,22 @@ class Resources:
         self, statement: Executable, parameters: dict[str, Any]
     ) -> CursorResult[*tuple[Any, ...]]:
         """Hold a connection for one statement only, and skip the cost of an ORM session."""
-        async with self.read_engine.connect() as connection:
-            return await connection.execute(statement, parameters)
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._read_semaphore.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(f"No connection was free in {POOL_TIMEOUT_SECONDS} s") from error
+        try:
+            return await greenlet_spawn(self._execute_and_release, statement, parameters)
+        finally:
+            self._read_semaphore.release()
+
+    def _execute_and_release(
+        self, statement: Executable, parameters: dict[str, Any]
+    ) -> CursorResult[*tuple[Any, ...]]:
+        # One greenlet, where the asyncio facade would start three and a task.
+        with self.read_engine.sync_engine.connect() as connection:
+            return connection.execute(statement, parameters)
 
     def open_read_session(self) -> "Session":
         return Session(self, self.read_engine)

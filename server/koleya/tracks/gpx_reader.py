@@ -48,6 +48,10 @@ class GpxError(ValueError):
         super().__init__(message)
         self.code = code
 
+    def __reduce__(self) -> tuple[type["GpxError"], tuple[GpxErrorCode, str]]:
+        """Keep both arguments when a worker process pickles the error."""
+        return GpxError, (self.code, str(self))
+
 
 def parse_decimal(text: str) -> float:
     """Return NaN if `text` is not a number. Exporters in some locales write a decimal comma."""

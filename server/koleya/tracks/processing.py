@@ -1,4 +1,4 @@
-"""The CPU-bound steps of an upload. Callers run them in a thread."""
+"""The CPU-bound steps of an upload. Callers run them in a worker process."""
 
 import gzip
 from dataclasses import dataclass

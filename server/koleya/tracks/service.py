@@ -1,7 +1,8 @@
+from io import BytesIO
 from typing import IO
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
+from anyio import Semaphore, to_process, to_thread
 from sqlalchemy import select
 
 from koleya.core.database import insert_once
@@ -16,13 +17,19 @@ from koleya.tracks.processing import process_gpx, rename_compressed_gpx
 from koleya.tracks.schemas import TrackCreate, TrackUpdate
 from koleya.users.approval import ApprovalStatus, apply_author_changes, set_approval_status
 
+# GPX is read in worker processes: in a thread it would hold the GIL and stall every other request.
+# The limit bounds the processes and the files in memory.
+GPX_WORKER_SEMAPHORE = Semaphore(2)
+
 
 async def create_track(
     session: Session, author_id: UUID, request: TrackCreate, file: IO[bytes]
 ) -> Track:
     # Runs before the first statement, so that no connection is held while the file is read.
     try:
-        processed = await run_in_threadpool(process_gpx, file, request.title)
+        async with GPX_WORKER_SEMAPHORE:
+            content = BytesIO(await to_thread.run_sync(file.read))
+            processed = await to_process.run_sync(process_gpx, content, request.title)
     except GpxError as error:
         raise InvalidInputError(error.code, str(error), {"file": error.code}) from error
     await get_region(session, request.region_id)
@@ -47,9 +54,10 @@ async def update_track(session: Session, track: Track, request: TrackUpdate) -> 
     await get_region(session, request.region_id or track.region_id)
     if "title" in apply_author_changes(track, request.get_changes()):
         file = await session.get_one(TrackFile, track.id)
-        file.compressed_gpx = await run_in_threadpool(
-            rename_compressed_gpx, file.compressed_gpx, track.title
-        )
+        async with GPX_WORKER_SEMAPHORE:
+            file.compressed_gpx = await to_process.run_sync(
+                rename_compressed_gpx, file.compressed_gpx, track.title
+            )
 
 
 async def approve_track(session: Session, track: Track) -> None:
