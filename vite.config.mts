@@ -70,6 +70,16 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] } },
+  build: {
+    rolldownOptions: {
+      // The libraries' chunk keeps its hash when only the app changes, so an update skips it.
+      output: {
+        codeSplitting: {
+          groups: [{ name: 'libraries', test: /node_modules/, tags: ['$initial'] }],
+        },
+      },
+    },
+  },
   server: {
     host: '127.0.0.1',
     port: Number(process.env.WEB_PORT ?? 5173),

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAdapters } from '../../adapters/adapters';
 import type { LocalPhoto } from '../../adapters/photos';
-import { uploadPhoto } from '../../api/uploads';
 import { useAppDispatch } from '../../store/hooks';
+import { uploadPhoto } from '../../store/uploads';
 import { useToast } from '../Toast';
 
 export interface PendingUpload {

@@ -10,9 +10,9 @@ import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useMenuTarget } from '../../components/useMenuTarget';
 import { StoryCard } from './StoryCard';
 import { StoryMenu } from './StoryMenu';
-import { useMenuTarget } from './useMenuTarget';
 
 export function StoriesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { addRefetch } from '../../api/addRefetch';
 import { type StoryComment, useGetStoryQuery } from '../../api/generated';
 import { usePagedList } from '../../api/usePagedList';
 import { AppBar } from '../../components/AppBar';
@@ -11,12 +12,12 @@ import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryScreen } from '../../components/states/QueryScreen';
+import { useMenuTarget } from '../../components/useMenuTarget';
 import { CommentComposer } from './comments/CommentComposer';
 import { CommentMenu } from './comments/CommentMenu';
 import { CommentRow } from './comments/CommentRow';
 import { StoryCard } from './StoryCard';
 import { StoryMenu } from './StoryMenu';
-import { useMenuTarget } from './useMenuTarget';
 
 const COMMENT_PAGE_SIZE = 50;
 
@@ -36,10 +37,7 @@ export function StoryScreen({ route }: StaticScreenProps<{ storyId: string }>): 
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           <AppBar title={t('stories.story')} onBack={navigation.goBack} />
           <PagedList
-            list={{
-              ...comments,
-              refetch: () => Promise.all([query.refetch(), comments.refetch()]),
-            }}
+            list={addRefetch(comments, query.refetch)}
             layout="rows"
             header={
               <>

@@ -3,8 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../adapters/photos';
 import { toApiError } from '../../api/errors';
 import type { ChatMessage, UploadedPhoto } from '../../api/generated';
-import { uploadPhoto } from '../../api/uploads';
 import type { AppThunk } from '../store';
+import { uploadPhoto } from '../uploads';
 import { uploadProgressed } from './composer';
 import {
   messageChanged,

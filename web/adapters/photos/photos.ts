@@ -7,25 +7,11 @@ import {
   PhotoError,
   type Photos,
 } from '../../../src/adapters/photos';
+import { chooseFiles } from '../chooseFiles';
 import { fileStore } from '../files';
 import { decodeImage, encodeJpeg } from './images';
 
 const previewUris = new Map<string, string>();
-
-function chooseImageFiles(isMultiple: boolean): Promise<File[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*,.heic,.heif';
-  input.multiple = isMultiple;
-  input.hidden = true;
-  // Safari sends no events for an input that is outside the document.
-  document.body.append(input);
-  return new Promise<File[]>(resolve => {
-    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  }).finally(() => input.remove());
-}
 
 async function cropFile(file: File, options: CropOptions): Promise<LocalPhoto | null> {
   const [bitmap, { openCropFrame }] = await Promise.all([decodeImage(file), import('./CropFrame')]);
@@ -58,7 +44,7 @@ async function readPhotoFile({ key }: LocalPhoto): Promise<File> {
 
 export const photos: Photos = {
   async pickImages(maximumCount) {
-    const files = await chooseImageFiles(maximumCount > 1);
+    const files = await chooseFiles({ accept: 'image/*,.heic,.heif', multiple: maximumCount > 1 });
     return files.slice(0, maximumCount).map(file => ({
       crop: options =>
         cropFile(file, options).catch(error => {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { PhotoViewer } from '../../../components/photos/PhotoViewer';
 import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { useMenuTarget } from '../../../components/useMenuTarget';
 import { useCurrentUser } from '../../../store/hooks';
 import { createStyles, useColors } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
@@ -53,9 +54,8 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
   const userId = useCurrentUser().id;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const { isAtBottom, scrollToBottom, handleScroll, handleResize } = useBottomAnchor(listRef);
-  const [menu, setMenu] = useState<{ message: ChatMessage; isOpen: boolean }>();
+  const menu = useMenuTarget<ChatMessage>();
   const [viewedPhotoUrl, setViewedPhotoUrl] = useState<string>();
-  const openMenu = useCallback((message: ChatMessage) => setMenu({ message, isOpen: true }), []);
   const isGroup = chat !== undefined && chat.kind !== 'direct';
 
   const lastRow = thread.rows[thread.rows.length - 1];
@@ -95,7 +95,7 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
         message={message}
         author={isFirstOfRun ? getAuthorLabel(message) : undefined}
         avatar={isGroup ? groupAvatar : 'none'}
-        onOpenMenu={openMenu}
+        onOpenMenu={menu.openMenu}
         onOpenPhoto={setViewedPhotoUrl}
       />
     );
@@ -132,11 +132,12 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
           <IconButton icon={ChevronDown} label={t('chats.showLatest')} onPress={scrollToBottom} />
         </View>
       )}
-      {menu && (
+      {menu.item && (
         <MessageMenu
-          {...menu}
+          message={menu.item}
+          isOpen={menu.isOpen}
           canModerate={chat?.canModerate ?? false}
-          onClose={() => setMenu(current => current && { ...current, isOpen: false })}
+          onClose={menu.closeMenu}
         />
       )}
       {viewedPhotoUrl && (

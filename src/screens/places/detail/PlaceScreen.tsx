@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/adapters';
+import { addRefetch } from '../../../api/addRefetch';
 import { useGetPlaceQuery } from '../../../api/generated';
 import { usePagedList } from '../../../api/usePagedList';
 import { BottomBar } from '../../../components/BottomBar';
@@ -36,10 +37,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): 
         return (
           <>
             <PagedList
-              list={{
-                ...reviews,
-                refetch: () => Promise.all([reviews.refetch(), query.refetch()]),
-              }}
+              list={addRefetch(reviews, query.refetch)}
               layout="rows"
               header={
                 <>

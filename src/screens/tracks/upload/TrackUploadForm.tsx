@@ -9,13 +9,13 @@ import { useAdapters } from '../../../adapters/adapters';
 import { DocumentTooLargeError, type PickedDocument } from '../../../adapters/documents';
 import { toApiError } from '../../../api/errors';
 import { api, type TrackDetail } from '../../../api/generated';
-import { uploadFile } from '../../../api/uploads';
 import { Button } from '../../../components/Button';
 import { FormBody } from '../../../components/forms/FormBody';
 import { SelectField } from '../../../components/forms/SelectField';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useAppDispatch, useCurrentUser } from '../../../store/hooks';
+import { uploadFile } from '../../../store/uploads';
 import { suggestTitle, TrackForm } from './TrackForm';
 import { TrackFormFields } from './TrackFormFields';
 

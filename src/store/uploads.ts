@@ -1,6 +1,6 @@
 import type { LocalPhoto, UploadFile } from '../adapters/photos';
-import type { AppThunk } from '../store/store';
-import type { UploadedPhoto } from './generated';
+import type { UploadedPhoto } from '../api/generated';
+import type { AppThunk } from './store';
 
 // A megabyte takes minutes on the weakest usable signal.
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
