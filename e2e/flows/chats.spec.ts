@@ -1,6 +1,6 @@
 import { createDirectChat, sendMessages } from '../support/chats';
 import { expect, fillField, getButton, test } from '../support/fixtures';
-import { createStripedImage, inspectPhoto, pickAndCropPhoto } from '../support/photos';
+import { createStripedImage, inspectPhoto, pickAndCropPhoto, uploadPhoto } from '../support/photos';
 import { createRider } from '../support/riders';
 import { createTrip } from '../support/trips';
 
@@ -34,13 +34,19 @@ test('acceptance 8: a cropped HEIC photo reaches the recipient as a JPEG of that
   });
 });
 
-test('acceptance 9: a message from a blocked rider is refused', async ({ openApp }) => {
+test("acceptance 9: a block refuses the rider's messages and hides their stories", async ({
+  openApp,
+}) => {
   const { anna, boris, path } = await createConversation();
-  const blockerPage = await openApp(anna, path);
-  await getButton(blockerPage, 'More actions').click();
+  await anna.api.put(`/users/${boris.user.id}/follow`);
+  await boris.api.post('/stories', { caption: 'Unwelcome', photoUrls: [await uploadPhoto(boris)] });
+  const blockerPage = await openApp(anna, '/stories');
+  await expect(blockerPage.getByText('Unwelcome')).toBeVisible();
+  await getButton(blockerPage, 'Story actions').first().click();
   await getButton(blockerPage, 'Block').click();
   await blockerPage.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
-  await expect(getButton(blockerPage, 'Unblock')).toBeVisible();
+  await expect(blockerPage.getByText('Unwelcome')).toHaveCount(0);
+  await expect(getButton(blockerPage, 'Story actions').first()).toBeVisible();
 
   const blockedPage = await openApp(boris, path);
   await sendText(blockedPage, 'Are you there?');

@@ -18,10 +18,10 @@ test('acceptance 2: an end date before the start date keeps the save button disa
   openApp,
 }) => {
   const page = await openApp(await createRider({ region: 'Pskov Oblast' }));
-  await getButton(page, 'Create a trip').click();
-  await fillField(page, 'Title', 'Spring mud run');
-  await chooseDate(page, 'Ends', getDate(5));
-  await chooseDate(page, 'Starts', getDate(6));
+  await fillTripEditor(page, getDate(5));
+  await chooseDate(page, 'Ends', getDate(6));
+  await expect(getButton(page, 'Publish')).toBeEnabled();
+  await chooseDate(page, 'Starts', getDate(7));
   await expect(page.getByRole('alert')).toHaveText("The trip can't end before it starts.");
   await expect(getButton(page, 'Publish')).toBeDisabled();
 });
@@ -65,6 +65,8 @@ test('acceptance 3: a link trip is hidden until its invite link is opened', asyn
 
   const page = await openApp(await createRider({ region }));
   await expect(page.getByText('No trips in your regions')).toBeVisible();
+  await page.goto(`/trips/${trip.id}`);
+  await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible();
   await page.goto(inviteLink);
   await getButton(page, 'Join').click();
   await expect(getButton(page, 'Leave')).toBeVisible();

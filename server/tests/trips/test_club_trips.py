@@ -1,6 +1,13 @@
 import pytest
 
-from tests.builders.clubs import add_member, create_club, join_club, leave_club
+from tests.builders.clubs import (
+    add_member,
+    ban_user,
+    create_club,
+    create_news,
+    join_club,
+    leave_club,
+)
 from tests.builders.trips import (
     build_trip,
     create_joined_trip,
@@ -100,3 +107,36 @@ async def test_deleting_club_withdraws_trip_notification(guide, member, club, cl
     await create_trip(guide, **club_fields)
     await guide.delete(f"/clubs/{club['id']}")
     assert "club_trip" not in await list_notification_kinds(member)
+
+
+@pytest.fixture(params=["left", "banned"])
+async def former_admin(request, guide, club, club_fields, sign_up):
+    """A guide who published "Own trip" as an admin, and then lost the membership."""
+    admin = await add_member(guide, club, await sign_up(), role="admin")
+    await create_trip(admin, title="Own trip", **club_fields)
+    await create_trip(guide, title="Other trip", **club_fields)
+    await create_news(guide, club)
+    removal = leave_club(admin, club) if request.param == "left" else ban_user(guide, club, admin)
+    (await removal).raise_for_status()
+    return admin
+
+
+@pytest.mark.parametrize("path", ["/trips", "/clubs/{club_id}/trips", "/chats"])
+async def test_former_admin_keeps_only_own_club_trip(former_admin, club, path):
+    items = await former_admin.list_items(path.format(club_id=club["id"]))
+    assert [item["title"] for item in items if item.get("kind") != "region"] == ["Own trip"]
+
+
+async def test_former_admin_cannot_read_club_content(former_admin, club):
+    paths = [f"/clubs/{club['id']}/{name}" for name in ("news", "members", "requests", "bans")]
+    paths.append(f"/chats/{club['id']}/messages")
+    assert [path for path in paths if (await former_admin.get(path)).is_success] == []
+
+
+async def test_former_admin_keeps_no_club_notification(former_admin):
+    assert set(await list_notification_kinds(former_admin)) <= {"club_removed"}
+
+
+async def test_former_admin_cannot_publish_another_club_trip(former_admin, club_fields):
+    response = await former_admin.post("/trips", json=build_trip(**club_fields))
+    assert response.json()["fields"] == {"clubId": "not_admin"}

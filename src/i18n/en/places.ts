@@ -26,7 +26,7 @@ export const places = {
     areaMessage: 'Move the map or zoom out.',
     showAll: 'Show all places',
     message: 'Try another word or category, or add a place you know.',
-    add: 'Add a place',
+    add: 'Propose a place',
   },
   own: {
     title: 'My places',

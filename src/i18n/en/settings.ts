@@ -28,7 +28,7 @@ export const settings = {
   sharesContactsWithGuides: {
     title: 'Share contacts with guides',
     description:
-      'The guide of a trip you join sees your phone and emergency contact until it ends.',
+      'The guide of a trip you join sees your phone and emergency contact until it is completed.',
   },
   emergency: {
     title: 'Emergency contact',
@@ -60,7 +60,7 @@ export const settings = {
     },
     anonymous: {
       title: 'Kept without your name',
-      text: 'Your reviews, completed trips and approved routes.',
+      text: 'Your reviews, completed trips and approved tracks.',
     },
     action: 'Delete my account',
     signIn: 'Sign in to delete',

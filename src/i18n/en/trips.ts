@@ -12,7 +12,7 @@ export const trips = {
     cancelled: 'Cancelled',
     completed: 'Completed',
     reviewable: 'Leave a review',
-    uncompleted: 'To be completed',
+    uncompleted: 'Needs completing',
     ended: 'Ended',
     guiding: "You're the guide",
     going: 'Going',
@@ -25,8 +25,8 @@ export const trips = {
   difficulty: {
     label: 'Difficulty',
     names: {
-      level1: 'Easy',
-      level2: 'Light',
+      level1: 'Leisurely',
+      level2: 'Easy',
       level3: 'Moderate',
       level4: 'Hard',
       level5: 'Extreme',
@@ -163,7 +163,7 @@ export const trips = {
     complete: {
       action: 'Mark completed',
       title: 'Mark the trip completed?',
-      message: "The roster is frozen and riders can leave reviews. This can't be undone.",
+      message: "This freezes the roster and lets riders leave reviews. This can't be undone.",
       notStarted: "The trip hasn't started yet.",
       noParticipants: 'Nobody has joined it.',
     },
@@ -280,7 +280,7 @@ export const trips = {
     },
     club: 'Club',
     noClubs:
-      'Only club admins post club trips. Create a club in the Clubs tab, or choose "By link".',
+      'Only club admins post club trips. Create a club in the Clubs tab, or choose “By link”.',
     loadClubs: 'Load my clubs',
     cover: 'Cover photo',
     coverHint: 'Without one, the trip gets a drawn landscape.',

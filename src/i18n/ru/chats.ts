@@ -24,7 +24,7 @@ export const chats = {
   send: 'Отправить',
   messageActions: 'Действия с сообщением от {{time}}',
   openPhoto: 'Открыть фото',
-  loadEarlier: 'Показать прошлые сообщения',
+  loadEarlier: 'Показать более ранние',
   showLatest: 'К последним сообщениям',
   sendingPhoto: 'Отправка {{percent}}%',
   notSent: 'Сообщение не отправлено',
@@ -53,5 +53,5 @@ export const chats = {
     trip_cancelled: 'Поездка отменена',
     trip_completed: 'Поездка завершена',
   },
-  errors: { chat_blocked: 'Этому пользователю нельзя написать.' },
+  errors: { chat_blocked: 'Этому человеку нельзя написать.' },
 };

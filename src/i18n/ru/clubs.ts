@@ -158,10 +158,10 @@ export const clubs = {
     emptyMessage: 'Мы сообщим, когда кто-нибудь попросится в клуб.',
   },
   bans: {
-    title: 'Чёрный список',
+    title: 'Забаненные',
     unban: 'Снять бан',
     unbanNamed: 'Снять бан: {{name}}',
-    emptyTitle: 'Чёрный список пуст',
+    emptyTitle: 'Забаненных нет',
     emptyMessage: 'Забанить райдера можно в составе клуба или в его заявке.',
   },
   validation: {

@@ -50,7 +50,7 @@ export const notifications = {
   },
   clubRoles: {
     owner: 'Теперь вы владелец.',
-    admin: 'Теперь вы администратор.',
+    admin: 'Теперь вы админ.',
     member: 'Теперь вы обычный участник.',
   },
   devices: {

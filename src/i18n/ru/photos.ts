@@ -1,6 +1,6 @@
 export const photos = {
   photo: 'Фото',
-  label: 'Фотографии',
+  label: 'Фото',
   add: 'Добавить фото',
   remove: 'Убрать фото {{number}}',
   open: 'Открыть фото {{number}} из {{total}}',

@@ -23,7 +23,7 @@ export const tracks = {
   downloads_other: '{{count}} скачивания',
   download: 'Скачать в навигатор',
   sendToNavigator: 'Отправить в навигатор',
-  saved: 'Доступен без сети',
+  saved: 'Доступен без связи',
   profile: {
     label: 'Профиль высот, от {{minimum}} до {{maximum}}',
     minimum: 'Мин. {{minimum}}',
@@ -40,7 +40,7 @@ export const tracks = {
   empty: {
     library: {
       title: 'Маршрутов пока нет',
-      message: 'Поделитесь первым треком, который проехали.',
+      message: 'Поделитесь треком, который проехали сами.',
     },
     downloaded: {
       title: 'Ничего не скачано',
