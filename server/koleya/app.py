@@ -13,6 +13,7 @@ from koleya.chats.routers.socket_events import register_socket_events
 from koleya.core.body_limit import BodyLimitMiddleware
 from koleya.core.errors import ErrorBody, register_error_handlers
 from koleya.core.resources import Resources
+from koleya.core.retries import DatabaseRetryMiddleware
 from koleya.core.settings import Settings
 from koleya.routers import ROUTERS
 
@@ -29,7 +30,7 @@ def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
         # Excludes start-up objects from garbage collection, which shortens its pauses.
         gc.freeze()
         gc.set_threshold(*GARBAGE_COLLECTION_THRESHOLDS)
-        listener = asyncio.create_task(resources.socket_hub.listen_for_disconnections())
+        listener = asyncio.create_task(resources.socket_hub.listen_to_processes())
         yield
         listener.cancel()
         await resources.close()
@@ -45,6 +46,7 @@ def create_api(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     api.state.resources = resources
     api.state.adapters = adapters
+    api.add_middleware(DatabaseRetryMiddleware, max_body_size=MAXIMUM_JSON_BODY_BYTES)
     api.add_middleware(GZipMiddleware, minimum_size=1_000, compresslevel=6)
     api.add_middleware(BodyLimitMiddleware, max_body_size=MAXIMUM_JSON_BODY_BYTES)
     register_error_handlers(api)

@@ -7,6 +7,7 @@ from sqlalchemy.exc import OperationalError
 from koleya.adapters import Adapters
 from koleya.auth.tasks import delete_expired_sign_in_records
 from koleya.core.resources import Resources, create_celery
+from koleya.core.retries import run_with_retries
 from koleya.core.settings import Settings
 from koleya.core.tasks import Task, get_task_name
 from koleya.media.tasks import delete_unreferenced_media
@@ -37,9 +38,13 @@ def list_tasks(adapters: Adapters) -> list[Task]:
 async def run_task(settings: Settings, task: Task, arguments: dict[str, object]) -> None:
     # Connections belong to an event loop, and each run has its own loop.
     resources = Resources(settings)
-    try:
+
+    async def run_transaction() -> None:
         async with resources.open_transaction() as session:
             await task.function(session, **arguments, **task.dependencies)
+
+    try:
+        await run_with_retries(run_transaction)
     finally:
         await resources.close()
 

@@ -10,6 +10,7 @@ from koleya.core.errors import UnauthorizedError
 from koleya.core.models import get_utc_now
 from koleya.core.realtime import get_device_room, get_user_room
 from koleya.core.resources import Resources
+from koleya.core.retries import run_with_retries
 
 
 class SocketAuthenticator:
@@ -31,7 +32,7 @@ class SocketAuthenticator:
         if not isinstance(token, str) or not token.isascii():
             raise SocketRefusedError("unauthorized")
         try:
-            viewer = await authenticate_token(self._resources, token)
+            viewer = await run_with_retries(lambda: authenticate_token(self._resources, token))
         except UnauthorizedError as error:
             raise SocketRefusedError("unauthorized") from error
         except SQLAlchemyError as error:

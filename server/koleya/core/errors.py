@@ -1,4 +1,3 @@
-import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
@@ -12,15 +11,18 @@ from starlette.exceptions import HTTPException
 
 from koleya.core.schemas import ApiModel
 
-logger = logging.getLogger(__name__)
-
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed"}
+MAXIMUM_REPORTED_ERROR_COUNT = 50
 
 
 class ErrorBody(ApiModel):
     code: str
     message: str
     fields: dict[str, str] | None = None
+
+
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+DATABASE_ERROR_BODY = ErrorBody(code="service_unavailable", message="The database is unavailable")
 
 
 class ApiError(Exception):
@@ -76,7 +78,10 @@ class UnavailableError(ApiError):
 
 def create_validation_error_body(errors: Sequence[Any], *, location_start: int = 0) -> ErrorBody:
     """Name each field by the part of its Pydantic `loc` that begins at `location_start`."""
-    issues = {".".join(map(str, item["loc"][location_start:])) or "body": item for item in errors}
+    issues = {
+        ".".join(map(str, item["loc"][location_start:])) or "body": item
+        for item in errors[:MAXIMUM_REPORTED_ERROR_COUNT]
+    }
     return ErrorBody(
         code="validation_failed",
         message="; ".join(f"{name}: {issue['msg']}" for name, issue in issues.items()),
@@ -106,13 +111,6 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTP_ERROR_CODES.get(error.status_code, "bad_request")
         body = ErrorBody(code=code, message=error.detail)
         return create_error_response(error.status_code, body, error.headers)
-
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("Database operation failed", exc_info=error)
-        body = ErrorBody(code="service_unavailable", message="The database is unavailable")
-        return create_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

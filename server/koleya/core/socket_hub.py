@@ -1,12 +1,14 @@
 import asyncio
+import json
 import logging
-from collections.abc import Mapping
+from collections.abc import AsyncIterator, Mapping
 from typing import Any
 from urllib.parse import urlsplit
 
 from redis import RedisError
 from redis.asyncio import Redis
-from socketio import AsyncRedisManager, AsyncServer
+from socketio import AsyncServer
+from socketio.async_pubsub_manager import AsyncPubSubManager
 
 from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS
 from koleya.core.settings import Settings
@@ -27,6 +29,34 @@ def is_origin_allowed(public_url: str, origin: str | None, environ: Mapping[str,
     return origin == public_url or (origin_host is not None and origin_host == request_host)
 
 
+class RedisEventManager(AsyncPubSubManager):  # type: ignore[misc]
+    """Publishes events to Redis, and delivers those that `SocketHub` receives.
+
+    python-socketio's Redis manager has its own subscription, which returns up to a minute after
+    an outage. Clients that had already reconnected and caught up would miss that minute's events.
+    """
+
+    def __init__(self, redis: Redis, channel: str) -> None:
+        super().__init__(channel)
+        self._redis = redis
+        self._received_events: asyncio.Queue[str] = asyncio.Queue()
+
+    def receive_event(self, event_json: str) -> None:
+        # Nothing reads the queue before the first socket connects.
+        if self.get_namespaces():
+            self._received_events.put_nowait(event_json)
+
+    async def _listen(self) -> AsyncIterator[str]:
+        while True:
+            yield await self._received_events.get()
+
+    async def _publish(self, data: dict[str, Any]) -> None:
+        try:
+            await self._redis.publish(self.channel, json.dumps(data))
+        except RedisError:
+            logger.warning("Cannot publish to %s", self.channel)
+
+
 class SocketHub:
     """The Socket.IO server of one process, connected to the other processes through Redis.
 
@@ -34,8 +64,8 @@ class SocketHub:
     """
 
     def __init__(self, settings: Settings) -> None:
-        redis_url = settings.redis_client_url
-        self._manager = AsyncRedisManager(redis_url, channel=f"{settings.redis_key_prefix}socketio")
+        self._redis = Redis.from_url(settings.redis_client_url, decode_responses=True)
+        self._manager = RedisEventManager(self._redis, f"{settings.redis_key_prefix}socketio")
         self.server = AsyncServer(
             async_mode="asgi",
             client_manager=self._manager,
@@ -50,7 +80,6 @@ class SocketHub:
         )
         # python-socketio disconnects across processes by sid only, so rooms need a channel.
         self._disconnect_channel = f"{settings.redis_key_prefix}disconnect"
-        self._redis = Redis.from_url(redis_url, decode_responses=True)
 
     async def emit_event(self, event: str, payload: dict[str, Any], rooms: list[str]) -> None:
         # An empty list of rooms would broadcast to every socket.
@@ -63,27 +92,29 @@ class SocketHub:
         async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
             await self._redis.publish(self._disconnect_channel, room)
 
-    async def listen_for_disconnections(self) -> None:
-        """Apply `disconnect_room` calls of other processes until cancelled."""
+    async def listen_to_processes(self) -> None:
+        """Apply the events and `disconnect_room` calls of other processes until cancelled."""
         while True:
             try:
                 async with self._redis.pubsub() as subscription:
-                    await subscription.subscribe(self._disconnect_channel)
+                    await subscription.subscribe(self._manager.channel, self._disconnect_channel)
                     async for message in subscription.listen():
-                        # A new subscription may have missed events and revocations, so every
-                        # client reconnects, which authenticates it again and makes it catch up.
-                        is_new_subscription = message["type"] == "subscribe"
-                        await self._disconnect_local_sockets(
-                            None if is_new_subscription else message["data"]
-                        )
+                        await self._handle_message(message)
             except RedisError:
-                logger.warning("Cannot subscribe to %s", self._disconnect_channel)
+                logger.warning("Cannot subscribe to %s", self._manager.channel)
                 await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
     async def close(self) -> None:
         await self._redis.aclose()
-        if self._manager.redis is not None:
-            await self._manager.redis.aclose()
+
+    async def _handle_message(self, message: dict[str, Any]) -> None:
+        if message["channel"] == self._disconnect_channel:
+            # A new subscription may have missed events and revocations, so every client
+            # reconnects, which authenticates it again and makes it catch up.
+            is_new_subscription = message["type"] == "subscribe"
+            await self._disconnect_local_sockets(None if is_new_subscription else message["data"])
+        elif message["type"] == "message":
+            self._manager.receive_event(message["data"])
 
     async def _disconnect_local_sockets(self, room: str | None) -> None:
         for sid, _ in list(self._manager.get_participants("/", room)):

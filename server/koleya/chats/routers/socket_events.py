@@ -6,15 +6,20 @@ from contextlib import suppress
 from typing import Any
 
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from koleya.auth.devices import Viewer
 from koleya.auth.sockets import SocketAuthenticator
 from koleya.chats import messages, queries
 from koleya.chats.schemas import ChatDetail, ChatReference, EventError, MessageSend
-from koleya.core.errors import ApiError, ErrorBody, create_validation_error_body
+from koleya.core.errors import (
+    DATABASE_ERROR_BODY,
+    DATABASE_OUTAGE_ERRORS,
+    ApiError,
+    ErrorBody,
+    create_validation_error_body,
+)
 from koleya.core.resources import Resources
+from koleya.core.retries import run_with_retries
 from koleya.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -45,8 +50,8 @@ def describe_error(error: Exception) -> ErrorBody:
     if isinstance(error, ValidationError):
         return create_validation_error_body(error.errors())
     logger.error("Socket event failed", exc_info=error)
-    if isinstance(error, OperationalError | PoolTimeoutError):
-        return ErrorBody(code="service_unavailable", message="The database is unavailable")
+    if isinstance(error, DATABASE_OUTAGE_ERRORS):
+        return DATABASE_ERROR_BODY
     return ErrorBody(code="internal_error", message="Internal server error")
 
 
@@ -65,8 +70,11 @@ def register_socket_events(resources: Resources) -> None:
 
     def register_event(name: str, handler: EventHandler) -> None:
         async def handle_event(sid: str, data: object = None, *_: object) -> dict[str, Any]:
+            async def call_handler() -> dict[str, ApiModel]:
+                return await handler(resources, await authenticator.authenticate_event(sid), data)
+
             try:
-                result = await handler(resources, await authenticator.authenticate_event(sid), data)
+                result = await run_with_retries(call_handler)
             except Exception as error:
                 # A handler that raises sends no acknowledgement.
                 event_error = create_event_error(error, data)
