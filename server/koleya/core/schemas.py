@@ -1,8 +1,9 @@
 from typing import Annotated, Any, TypeAlias, TypeVar
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import BaseModel, ConfigDict, Field, GetJsonSchemaHandler, StringConstraints
 from pydantic.alias_generators import to_camel
-from pydantic.json_schema import SkipJsonSchema
+from pydantic.json_schema import JsonSchemaValue
+from pydantic_core import CoreSchema
 
 MAXIMUM_MONEY_MINOR_UNITS = 100_000_000_000
 
@@ -18,9 +19,25 @@ PhotoUrls = Annotated[list[PhotoUrl], Field(max_length=10)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 
+
+class UndocumentedNull:
+    """Leaves null out of the JSON schema.
+
+    `SkipJsonSchema[None]` would too, but it makes a union, whose errors name each branch, such as
+    "title.constrained-str", in place of the field.
+    """
+
+    @staticmethod
+    def __get_pydantic_json_schema__(
+        schema: CoreSchema, handler: GetJsonSchemaHandler
+    ) -> JsonSchemaValue:
+        value_schema: JsonSchemaValue = handler(schema)["anyOf"][0]
+        return value_schema
+
+
 T = TypeVar("T")
 # A PATCH field that may be omitted but cannot be cleared. Null means omitted.
-Omittable: TypeAlias = T | SkipJsonSchema[None]
+Omittable: TypeAlias = Annotated[T | None, UndocumentedNull]
 
 
 class ApiModel(BaseModel):

@@ -25,9 +25,11 @@ Year = Annotated[int, Field(ge=1900, le=2100)]
 EntryDate = Annotated[dt.date, Field(ge=dt.date(1900, 1, 1))]
 JobCodes = Annotated[
     list[JobCode],
-    Field(min_length=1),
+    Field(min_length=1, max_length=len(JobCode)),
     AfterValidator(lambda codes: [member for member in JobCode if member in codes]),
 ]
+# A dictionary's length is checked only after its items, so validation stops at the first error.
+Intervals = Annotated[dict[JobCode, Reading | None], Field(max_length=len(JobCode), fail_fast=True)]
 
 
 class VehicleCreate(ApiModel):
@@ -49,7 +51,7 @@ class VehicleUpdate(PatchModel):
     nickname: Omittable[Nickname] = None
     year: Year | None = None
     meter: Omittable[Meter] = None
-    intervals: Omittable[dict[JobCode, Reading | None]] = Field(
+    intervals: Omittable[Intervals] = Field(
         default=None,
         description="Merged by job code. 0 switches a job off; null restores its default.",
     )

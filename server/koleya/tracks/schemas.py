@@ -3,19 +3,14 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from koleya.core.schemas import ApiModel, DescriptionText, Omittable, PatchModel, Text
-from koleya.core.vehicle_types import VehicleType
+from koleya.core.vehicle_types import VehicleType, VehicleTypes
 from koleya.users.approval import ApprovalStatus
 from koleya.users.schemas import UserSummary
 
 TrackTitle = Annotated[Text, Field(min_length=3, max_length=80)]
-VehicleTypes = Annotated[
-    list[VehicleType],
-    Field(min_length=1),
-    AfterValidator(lambda types: [member for member in VehicleType if member in types]),
-]
 
 
 class TrackCreate(ApiModel):

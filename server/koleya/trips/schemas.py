@@ -18,21 +18,18 @@ from koleya.core.schemas import (
     ShortText,
     Text,
 )
-from koleya.core.vehicle_types import VehicleType
+from koleya.core.vehicle_types import VehicleType, VehicleTypes
 from koleya.trips.models import CompletionOffer, ReviewTarget, TripStatus, TripVisibility
 from koleya.users.schemas import UserSummary
 
 Title = Annotated[Text, Field(min_length=3, max_length=80)]
 Seats = Annotated[int, Field(ge=1, le=50)]
 Difficulty = Annotated[int, Field(ge=1, le=5)]
-VehicleTypes = Annotated[
-    list[VehicleType],
-    Field(min_length=1),
-    AfterValidator(lambda types: [member for member in VehicleType if member in types]),
-]
 EditableStatus = Literal[TripStatus.DRAFT, TripStatus.PUBLISHED]
 # Keeps date arithmetic on a trip far from the limits of `date`.
 TripDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2200, 1, 1))]
+# Local to the trip's region, so a UTC offset is dropped.
+MeetTime = Annotated[time, AfterValidator(lambda value: value.replace(tzinfo=None))]
 InviteToken = Annotated[Text, Field(max_length=200)]
 
 
@@ -55,7 +52,7 @@ class TripCreate(ApiModel):
     destination: ShortText = ""
     start_date: TripDate
     end_date: TripDate
-    meet_time: time | None = None
+    meet_time: MeetTime | None = None
     meet_lat: Latitude
     meet_lng: Longitude
     meet_label: ShortText = ""
@@ -78,7 +75,7 @@ class TripUpdate(PatchModel):
     destination: Omittable[ShortText] = None
     start_date: Omittable[TripDate] = None
     end_date: Omittable[TripDate] = None
-    meet_time: time | None = None
+    meet_time: MeetTime | None = None
     meet_lat: Omittable[Latitude] = None
     meet_lng: Omittable[Longitude] = None
     meet_label: Omittable[ShortText] = None
