@@ -36,6 +36,7 @@ export async function renderApp({
     'GET /garage': EMPTY_GARAGE,
     'GET /regions': buildPage([KAMCHATKA, KARELIA]),
     'GET /trips': buildPage([]),
+    'GET /trips/mine': buildPage([]),
     ...routes,
   });
   if (user) {

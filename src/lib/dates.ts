@@ -34,6 +34,11 @@ export function formatShortDate(isoDate: string): string {
   return formatDate(isoDate, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** "23 Jan, 08:30", on this device's clock. `timestamp` is in milliseconds since the epoch. */
+export function formatDateTime(timestamp: number): string {
+  return formatDate(new Date(timestamp).toISOString(), 'd MMM, HH:mm');
+}
+
 export function formatDateRange(start: CalendarDate, end: CalendarDate): string {
   if (start === end) {
     return formatShortDate(end);

@@ -10,7 +10,8 @@ import { persistSlice } from './persistence';
 const MAXIMUM_CACHE_CHARACTERS = 700_000;
 // A verification result holds tokens, which belong in the keychain only.
 // The markers of the whole place directory would displace every other response.
-const UNPERSISTED_ENDPOINTS = ['listPlaceMarkers', 'getVerification'];
+// A roster holds phone numbers, which only a saved trip keeps, and only until it is completed.
+const UNPERSISTED_ENDPOINTS = ['getTripRoster', 'listPlaceMarkers', 'getVerification'];
 
 interface CacheEntry {
   endpointName: string;

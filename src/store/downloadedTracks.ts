@@ -67,14 +67,16 @@ function toSummary(track: TrackDetail): TrackSummary {
   };
 }
 
+export function fetchTrackGpx(track: TrackDetail): AppThunk<Promise<string>> {
+  return (_dispatch, _getState, { apiClient }) =>
+    apiClient.request<string>({ url: track.fileUrl, timeout: DOWNLOAD_TIMEOUT_MS });
+}
+
 /** Fetches `track.fileUrl` and keeps the track for offline use. Resolves to the GPX text. */
 export function downloadTrack(track: TrackDetail): AppThunk<Promise<string>> {
-  return async (dispatch, getState, { apiClient, adapters: { files } }) => {
+  return async (dispatch, getState, { adapters: { files } }) => {
     const userId = getState().session.user?.id;
-    const gpx = await apiClient.request<string>({
-      url: track.fileUrl,
-      timeout: DOWNLOAD_TIMEOUT_MS,
-    });
+    const gpx = await dispatch(fetchTrackGpx(track));
     // A sign-out during the download has cleared the device, which must stay clear.
     if (userId && userId === getState().session.user?.id) {
       const { gpxKey, detailKey } = getFileKeys(track.id);

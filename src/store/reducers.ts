@@ -10,6 +10,7 @@ import { garageSnapshotSlice, type GarageSnapshotState } from './garage/snapshot
 import { garageSyncSlice, type GarageSyncState } from './garage/syncStatus';
 import { persistOutbox } from './outboxPersistence';
 import { persistSlice } from './persistence';
+import { savedTripsSlice, type SavedTripsState } from './savedTrips/slice';
 import { sessionSlice, type SessionState } from './session';
 import { settingsSlice, type SettingsState } from './settings';
 import { unsentTripsSlice, type UnsentTripsState } from './unsentTrips';
@@ -22,6 +23,7 @@ export interface RootState {
   garageSnapshot: GarageSnapshotState;
   garageSync: GarageSyncState;
   messageOutbox: MessageOutboxState;
+  savedTrips: SavedTripsState;
   session: SessionState;
   settings: SettingsState;
   unsentTrips: UnsentTripsState;
@@ -39,6 +41,7 @@ export function createRootReducer(): Reducer<RootState> {
     garageSnapshot: persistSlice('garageSnapshot', garageSnapshotSlice.reducer),
     garageSync: garageSyncSlice.reducer,
     messageOutbox: persistOutbox('messageOutbox', messageOutboxSlice.reducer),
+    savedTrips: persistSlice('savedTrips', savedTripsSlice.reducer, { blacklist: ['byId'] }),
     session: persistSlice('session', sessionSlice.reducer),
     settings: persistSlice('settings', settingsSlice.reducer),
     unsentTrips: persistSlice('unsentTrips', unsentTripsSlice.reducer),

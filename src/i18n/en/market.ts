@@ -39,6 +39,18 @@ export const market = {
     showAll: 'Show all listings',
   },
   mine: { title: 'My listings', emptyTitle: 'You have no listings' },
+  serviceLog: {
+    title: 'Service log',
+    keptByOwner: 'Kept by the owner',
+    entries_one: '{{count}} entry',
+    entries_other: '{{count}} entries',
+    showAll: 'Show all',
+    disclaimer: 'The seller keeps this log in their Koleya garage. Nobody has checked it.',
+    hint: 'Buyers see dates, readings and jobs, later ones too. Costs and notes stay private.',
+    none: "Don't attach",
+    unsynced: "This vehicle hasn't synced from your garage yet, or was deleted.",
+  },
+  sellVehicle: 'Sell on the Market',
   editor: {
     newTitle: 'New listing',
     editTitle: 'Edit listing',

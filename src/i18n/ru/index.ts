@@ -15,6 +15,7 @@ import { ridingRules } from './ridingRules';
 import { settings } from './settings';
 import { stories } from './stories';
 import { tracks } from './tracks';
+import { tripPlan } from './tripPlan';
 import { trips } from './trips';
 
 export const ru = {
@@ -35,5 +36,6 @@ export const ru = {
   settings,
   stories,
   tracks,
+  tripPlan,
   trips,
 };

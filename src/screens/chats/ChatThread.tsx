@@ -22,6 +22,7 @@ import { Skeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { useBlockActions } from '../../components/useBlockActions';
 import { useRefetchOnResume } from '../../components/useRefetchOnResume';
+import { useSavedFallback } from '../../store/savedTrips/useSavedFallback';
 import { spacing } from '../../theme/tokens';
 import { Composer } from './thread/Composer';
 import { MessageList } from './thread/MessageList';
@@ -80,7 +81,11 @@ function BlockedPeerNotice({ peer }: { peer: UserSummary }): ReactElement {
 
 /** A chat's messages and its input. It fills its parent, down to the bottom of the screen. */
 export function ChatThread({ chatId }: { chatId: string }): ReactElement {
-  const { currentData: chat, refetch: refetchChat } = useGetChatQuery({ id: chatId });
+  const { currentData: chat, refetch: refetchChat } = useSavedFallback(
+    useGetChatQuery({ id: chatId }),
+    chatId,
+    'chat',
+  );
   useRefetchOnResume(refetchChat);
   const thread = useThread(chatId);
   const moderatorLabel = useModeratorLabel(chat);

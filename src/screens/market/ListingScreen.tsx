@@ -23,6 +23,7 @@ import { BuyerActions } from './BuyerActions';
 import { CategoryPicture } from './categories';
 import { formatListingPrice } from './listingText';
 import { SellerActions } from './SellerActions';
+import { ServiceLog } from './ServiceLog';
 
 const PHOTO_HEIGHT = 290;
 
@@ -57,6 +58,7 @@ export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }
                 subtitle={t('market.listedOn', { date: formatShortDate(listing.createdAt) })}
               />
             </RowGroup>
+            {listing.serviceLog && <ServiceLog log={listing.serviceLog} />}
           </ScrollBody>
           {listing.canEdit ? (
             <SellerActions listing={listing} />

@@ -13,15 +13,22 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 interface DownloadTrackButtonProps extends Pick<ButtonProps, 'variant' | 'isSmall'> {
   track: TrackDetail;
+  /** Reads a copy that is kept outside the downloaded tracks, such as a saved trip's. */
+  readStoredGpx?: () => Promise<string>;
 }
 
 /** Keeps the track on the device and opens the share sheet. A stored track needs no connection. */
-export function DownloadTrackButton({ track, ...props }: DownloadTrackButtonProps): ReactElement {
+export function DownloadTrackButton({
+  track,
+  readStoredGpx,
+  ...props
+}: DownloadTrackButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { files } = useAdapters();
   const isDownloaded = useAppSelector(state => selectIsTrackDownloaded(state, track.id));
+  const isStored = isDownloaded || readStoredGpx !== undefined;
   const [isLoading, setIsLoading] = useState(false);
 
   async function exportTrack(): Promise<void> {
@@ -30,7 +37,7 @@ export function DownloadTrackButton({ track, ...props }: DownloadTrackButtonProp
       await files.exportFile({
         fileName: createFileName(track.title, 'gpx'),
         mimeType: 'application/gpx+xml',
-        content: await dispatch(loadTrackGpx(track)),
+        content: await (readStoredGpx?.() ?? dispatch(loadTrackGpx(track))),
       });
     } catch (error) {
       toast.showError(error);
@@ -41,8 +48,8 @@ export function DownloadTrackButton({ track, ...props }: DownloadTrackButtonProp
   return (
     <Button
       {...props}
-      icon={isDownloaded ? Share2 : Download}
-      label={t(isDownloaded ? 'tracks.sendToNavigator' : 'tracks.download')}
+      icon={isStored ? Share2 : Download}
+      label={t(isStored ? 'tracks.sendToNavigator' : 'tracks.download')}
       isLoading={isLoading}
       onPress={exportTrack}
     />

@@ -8,6 +8,7 @@ import { AppBar } from '../../../components/AppBar';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { ErrorState } from '../../../components/states/ErrorState';
+import { useSavedFallback } from '../../../store/savedTrips/useSavedFallback';
 import { useChatTitle } from '../chatText';
 import { ChatThread } from '../ChatThread';
 import { ChatMenu } from './ChatMenu';
@@ -32,7 +33,11 @@ export function ChatScreen({ route }: StaticScreenProps<{ chatId: string }>): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { chatId } = route.params;
-  const { currentData: chat, error, refetch } = useGetChatQuery({ id: chatId });
+  const {
+    currentData: chat,
+    error,
+    refetch,
+  } = useSavedFallback(useGetChatQuery({ id: chatId }), chatId, 'chat');
   const hasAccess = !isAccessError(error);
   // The thread mounts without the chat, so that the messages do not wait for that request.
   return (

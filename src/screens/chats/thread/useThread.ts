@@ -4,11 +4,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { isAccessError } from '../../../api/errors';
 import { useMarkChatReadMutation } from '../../../api/generated';
 import { selectUnsentMessages } from '../../../store/chats/outbox';
-import { getLastSequence } from '../../../store/chats/thread';
+import { getLastSequence, type Thread } from '../../../store/chats/thread';
 import { loadMissedMessages, loadOlderMessages, threadApi } from '../../../store/chats/threadApi';
 import { useSocket, useSocketEvent } from '../../../store/chats/useSocket';
 import { selectIsActive } from '../../../store/connectivity';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../../store/hooks';
+import { selectSavedTrip } from '../../../store/savedTrips/slice';
 import { createThreadRows, type ThreadRow } from './threadRows';
 
 const CATCH_UP_RETRY_DELAY_MS = 5_000;
@@ -65,11 +66,19 @@ function useReadReceipt(chatId: string, sequence: number): void {
   }, [markChatRead, chatId, sequence, isScreenFocused, isAppActive]);
 }
 
+/** A saved trip's copy stands in while the cache has no thread, or one that ends earlier. */
+function useLatestThread(chatId: string, cached: Thread | undefined): Thread | undefined {
+  const saved = useAppSelector(state => selectSavedTrip(state, chatId)?.thread?.data);
+  const isSavedLater = saved && (!cached || getLastSequence(saved) > getLastSequence(cached));
+  return isSavedLater ? saved : cached;
+}
+
 /** A chat's stored and unsent messages, kept current and marked as read while they are shown. */
 export function useThread(chatId: string): ThreadState {
   const dispatch = useAppDispatch();
   // A refetch would drop the older pages, so on resume a loaded thread catches up instead.
-  const { currentData: thread, ...query } = threadApi.useGetThreadQuery(chatId);
+  const { currentData: cachedThread, ...query } = threadApi.useGetThreadQuery(chatId);
+  const thread = useLatestThread(chatId, cachedThread);
   const unsentMessages = useAppSelector(selectUnsentMessages);
   const [olderStatus, setOlderStatus] = useState<ThreadState['olderStatus']>('idle');
   const lastSequence = thread ? getLastSequence(thread) : 0;

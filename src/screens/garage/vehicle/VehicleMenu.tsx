@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,6 +56,11 @@ export function VehicleMenu({ vehicle }: { vehicle: GarageVehicle }): ReactEleme
             label: t('garage.log.export'),
             icon: Download,
             onPress: () => files.exportFile(createLogFile(vehicle)).catch(toast.showError),
+          },
+          {
+            label: t('market.sellVehicle'),
+            icon: Store,
+            onPress: () => navigation.navigate('NewListing', { vehicleId: vehicle.id }),
           },
           {
             label: t('garage.vehicle.delete'),

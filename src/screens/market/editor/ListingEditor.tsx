@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { toApiError } from '../../../api/errors';
 import { AppBar } from '../../../components/AppBar';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/Chip';
@@ -16,6 +17,7 @@ import { useToast } from '../../../components/Toast';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { CategoryChips } from '../categories';
 import { type ListingFields, ListingForm, toListingFields } from './ListingForm';
+import { ServiceLogField } from './ServiceLogField';
 
 interface ListingEditorProps {
   title: string;
@@ -30,7 +32,7 @@ export function ListingEditor(props: ListingEditorProps): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
   const [hasPendingPhotos, setHasPendingPhotos] = useState(false);
-  const { control, formState, handleSubmit } = useForm<ListingForm>({
+  const { control, formState, handleSubmit, setError } = useForm<ListingForm>({
     resolver: classValidatorResolver(ListingForm),
     defaultValues: props.defaultValues,
     mode: 'onTouched',
@@ -41,6 +43,9 @@ export function ListingEditor(props: ListingEditorProps): ReactElement {
   async function submitListing(values: ListingForm): Promise<void> {
     const { error } = await props.saveListing(toListingFields(values));
     if (error) {
+      if (toApiError(error).fields?.vehicleId) {
+        setError('vehicleId', { message: 'market.serviceLog.unsynced' });
+      }
       toast.showError(error);
       return;
     }
@@ -115,6 +120,7 @@ function DetailFields({ control }: { control: Control<ListingForm> }): ReactElem
         label={t('market.city')}
         autoCapitalize="words"
       />
+      <ServiceLogField control={control} />
       <FormTextField
         control={control}
         name="description"

@@ -10,21 +10,28 @@ import {
 } from '../../../api/generated';
 import { Screen } from '../../../components/Screen';
 import { QueryScreen } from '../../../components/states/QueryScreen';
+import { selectVehicle } from '../../../store/garage/selectors';
+import { useAppSelector } from '../../../store/hooks';
 import { ListingEditor } from './ListingEditor';
-import { ListingForm, toListingForm } from './ListingForm';
+import { ListingForm, toListingForm, toVehicleListingForm } from './ListingForm';
 
-export function NewListingScreen(): ReactElement {
+export function NewListingScreen({
+  route,
+}: StaticScreenProps<{ vehicleId?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [createListing] = useCreateListingMutation();
+  const vehicle = useAppSelector(state => selectVehicle(state, route.params?.vehicleId ?? ''));
   // A retry after a lost response sends the same id, so it creates no second listing.
   const [id] = useState(() => createUuid());
   return (
     <Screen>
       <ListingEditor
+        // A link can open the screen before the garage is loaded.
+        key={vehicle?.id}
         title={t('market.editor.newTitle')}
         submitLabel={t('market.editor.publish')}
-        defaultValues={{ ...new ListingForm() }}
+        defaultValues={vehicle ? toVehicleListingForm(vehicle) : { ...new ListingForm() }}
         saveListing={fields => createListing({ listingCreate: { ...fields, id } })}
         onSaved={() => navigation.dispatch(StackActions.replace('Listing', { listingId: id }))}
       />

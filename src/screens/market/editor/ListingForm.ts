@@ -3,6 +3,7 @@ import { IsDefined } from 'class-validator';
 import type { ListingCategory, ListingCreate, ListingDetail } from '../../../api/generated';
 import { formatAmount, parseMoney } from '../../../lib/numbers';
 import { HasLength, IsMoney, IsWithinLimit, Satisfies, withMessage } from '../../../lib/validation';
+import type { GarageVehicle } from '../../../store/garage/selectors';
 
 /** The editor's values, as typed. */
 export class ListingForm {
@@ -23,6 +24,8 @@ export class ListingForm {
 
   @IsWithinLimit('description')
   description = '';
+
+  vehicleId: string | null = null;
 }
 
 export type ListingFields = Omit<ListingCreate, 'id'>;
@@ -33,6 +36,16 @@ export function toListingFields(form: ListingForm): ListingFields {
 }
 
 export function toListingForm(listing: ListingDetail): ListingForm {
-  const { photoUrls, category, title, price, city, description } = listing;
-  return { photoUrls, category, title, price: formatAmount(price), city, description };
+  const { photoUrls, category, title, price, city, description, vehicleId } = listing;
+  return { photoUrls, category, title, price: formatAmount(price), city, description, vehicleId };
+}
+
+/** The values of a new listing that sells `vehicle`, with its service log if it has one. */
+export function toVehicleListingForm({ id, modelName, year, entries }: GarageVehicle): ListingForm {
+  return {
+    ...new ListingForm(),
+    category: 'vehicle',
+    title: year ? `${modelName}, ${year}` : modelName,
+    vehicleId: entries.length > 0 ? id : null,
+  };
 }

@@ -26,7 +26,9 @@ import { Notice } from '../../../components/Notice';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
-import { formatDate } from '../../../lib/dates';
+import { formatDate, formatDateTime } from '../../../lib/dates';
+import { useIsOnline } from '../../../store/hooks';
+import { useSavedFallback } from '../../../store/savedTrips/useSavedFallback';
 import { useColors } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { formatTemperature } from '../tripText';
@@ -50,7 +52,17 @@ export function TripForecast({ tripId }: { tripId: string }): ReactElement {
   const colors = useColors();
   const toast = useToast();
   const { externalLinks } = useAdapters();
-  const { currentData: forecast, isFetching } = useGetTripForecastQuery({ id: tripId });
+  const isOnline = useIsOnline();
+  const serverQuery = useGetTripForecastQuery({ id: tripId });
+  // A forecast without days means that the source failed, so the saved one is the last known.
+  const hasDays = Boolean(serverQuery.currentData?.days.length);
+  const query = hasDays ? serverQuery : { ...serverQuery, currentData: undefined };
+  const {
+    currentData: forecast,
+    isFetching,
+    fulfilledTimeStamp,
+  } = useSavedFallback(query, tripId, 'forecast');
+  const isCurrent = isOnline && !serverQuery.isError && (hasDays || isFetching);
   if (!forecast && isFetching) {
     return (
       <Card style={styles.placeholder}>
@@ -69,6 +81,11 @@ export function TripForecast({ tripId }: { tripId: string }): ReactElement {
           <ForecastDay key={day.date} day={day} />
         ))}
       </Row>
+      {!isCurrent && fulfilledTimeStamp !== undefined && (
+        <Text variant="metadata" isCentered>
+          {t('tripPlan.saved.forecast', { time: formatDateTime(fulfilledTimeStamp) })}
+        </Text>
+      )}
       {attribution && (
         <Button
           variant="text"

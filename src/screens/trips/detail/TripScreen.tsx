@@ -14,10 +14,13 @@ import { QueryScreen } from '../../../components/states/QueryScreen';
 import { Text } from '../../../components/Text';
 import { Title } from '../../../components/Title';
 import { formatDateRange } from '../../../lib/dates';
+import { useSavedFallback } from '../../../store/savedTrips/useSavedFallback';
 import { ReviewCard } from '../reviews/ReviewCard';
 import { TripReviewsPreview } from '../reviews/ReviewPreviews';
+import { CompletionOffers } from './CompletionOffers';
 import { GuideTools } from './GuideTools';
 import { MySeat } from './MySeat';
+import { SavedStatus } from './SavedStatus';
 import { TripActionBar } from './TripActionBar';
 import { useRedeemedInvite } from './tripCache';
 import { TripLogistics, TripStats } from './TripFacts';
@@ -25,6 +28,9 @@ import { TripForecast } from './TripForecast';
 import { TripHero } from './TripHero';
 import { TripNotice } from './TripNotice';
 import { TripContacts, TripParticipants } from './TripPeople';
+import { TripPreparation } from './TripPreparation';
+import { TripTrack } from './TripTrack';
+import { useTripTrack } from './useTripTrack';
 
 export function TripScreen({
   route,
@@ -32,8 +38,9 @@ export function TripScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tripId, inviteToken } = route.params;
-  const query = useGetTripQuery({ id: tripId, inviteToken });
-  useRedeemedInvite(inviteToken && !query.isFetching ? query.currentData : undefined);
+  const serverQuery = useGetTripQuery({ id: tripId, inviteToken });
+  const query = useSavedFallback(serverQuery, tripId, 'trip');
+  useRedeemedInvite(inviteToken && !serverQuery.isFetching ? serverQuery.currentData : undefined);
   return (
     <QueryScreen query={query} title={t('trips.trip')} onBack={navigation.goBack}>
       {trip =>
@@ -60,7 +67,9 @@ export function TripScreen({
 function TripSections({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
   const { getRegionName } = useRegions();
-  const hasForecast = ['draft', 'published'].includes(trip.status) && !trip.hasEnded;
+  const trackState = useTripTrack(trip);
+  const routeKm = trackState.track?.lengthKm;
+  const isUpcoming = ['draft', 'published'].includes(trip.status) && !trip.hasEnded;
   return (
     <Stack>
       <TripHero trip={trip} />
@@ -70,15 +79,19 @@ function TripSections({ trip }: { trip: TripDetail }): ReactElement {
           {formatDateRange(trip.startDate, trip.endDate)} · {getRegionName(trip.regionId)}
         </Text>
         <Title>{trip.title}</Title>
+        <SavedStatus tripId={trip.id} />
       </Stack>
       <TripNotice trip={trip} />
+      <CompletionOffers trip={trip} routeKm={routeKm} />
       {trip.reviewableTargets.map(target => (
         <ReviewCard key={target} trip={trip} target={target} />
       ))}
       <TripStats trip={trip} />
-      {hasForecast && <TripForecast tripId={trip.id} />}
+      {isUpcoming && <TripForecast tripId={trip.id} />}
       <TripLogistics trip={trip} />
+      {isUpcoming && <TripPreparation trip={trip} routeKm={routeKm} />}
       <TripContacts trip={trip} />
+      {trip.trackId !== null && <TripTrack trip={trip} {...trackState} />}
       {trip.isGuide && <GuideTools trip={trip} />}
       {trip.description !== '' && (
         <>

@@ -26,6 +26,7 @@ const SERVER_ERRORS = [
     message: 'trips.validation.seatsBelowParticipants',
   },
   { name: 'clubId', reason: 'not_admin', message: 'trips.validation.notClubAdmin' },
+  { name: 'trackId', reason: 'unavailable', message: 'tripPlan.track.unavailable' },
 ] as const;
 
 type SavedStatus = 'draft' | 'published';

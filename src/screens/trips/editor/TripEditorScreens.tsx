@@ -60,7 +60,9 @@ export function EditTripScreen({ route }: StaticScreenProps<{ tripId: string }>)
           isPublished={trip.status !== 'draft'}
           defaultValues={toTripForm(trip)}
           saveTrip={(fields, status) => {
-            const tripUpdate = status === 'published' ? { ...fields, status } : fields;
+            // A track that is back in moderation reads as null, and must stay attached.
+            const trackId = fields.trackId === trip.trackId ? undefined : fields.trackId;
+            const tripUpdate = { ...fields, trackId, ...(status === 'published' && { status }) };
             return updateTrip({ id, tripUpdate }).unwrap();
           }}
           onSaved={navigation.goBack}

@@ -54,6 +54,8 @@ export class TripForm {
   @ArrayNotEmpty(withMessage('common.validation.vehicleTypes'))
   vehicleTypes: VehicleType[] = [];
 
+  trackId: string | null = null;
+
   difficulty = 3;
 
   visibility: TripVisibility = 'open';
@@ -93,6 +95,7 @@ export function toTripForm(trip: TripDetail): TripForm {
     meetLabel: trip.meetLabel,
     meetTime: trip.meetTime?.slice(0, 5) ?? '',
     vehicleTypes: trip.vehicleTypes,
+    trackId: trip.trackId,
     difficulty: trip.difficulty,
     seats: String(trip.seats),
     price: trip.price ? formatAmount(trip.price) : '',

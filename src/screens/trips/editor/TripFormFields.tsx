@@ -17,6 +17,7 @@ import { type CalendarDate, getToday } from '../../../lib/dates';
 import { PlaceSearch } from '../../places/PlaceSearch';
 import { DIFFICULTIES, getDifficultyDescription } from '../tripText';
 import { type TripForm, VALIDATE_AT_ONCE } from './TripForm';
+import { TripTrackField } from './TripTrackField';
 import { VisibilityFields } from './VisibilityFields';
 
 const MOSCOW = { lat: 55.76, lng: 37.62 };
@@ -115,6 +116,7 @@ export function TripFormFields({ form, onCoverPendingChange }: TripFormFieldsPro
           />
         </ChipGroup>
       </Field>
+      <TripTrackField form={form} />
       <Field
         label={`${t('trips.difficulty.label')} · ${getDifficultyDescription(t, difficulty.field.value)}`}
       >

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MyTripsScope } from '../../../api/generated';
-import { usePagedList } from '../../../api/usePagedList';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { PagedList } from '../../../components/PagedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { TripRow } from '../TripRow';
+import { useMyTrips } from './useMyTrips';
 
 const SCOPES: MyTripsScope[] = ['upcoming', 'past', 'drafts'];
 
@@ -15,7 +15,7 @@ export function MyTrips({ onFindTrip }: { onFindTrip: () => void }): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [scope, setScope] = useState<MyTripsScope>('upcoming');
-  const trips = usePagedList('listMyTrips', { scope });
+  const trips = useMyTrips(scope);
   const emptyAction =
     scope === 'drafts'
       ? { label: t('trips.create'), onPress: () => navigation.navigate('NewTrip') }

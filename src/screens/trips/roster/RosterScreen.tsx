@@ -19,6 +19,7 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { UserRow } from '../../../components/UserRow';
 import { formatMoney } from '../../../lib/numbers';
+import { useSavedFallback } from '../../../store/savedTrips/useSavedFallback';
 import { createRosterFile } from './rosterFile';
 import { RosterRow } from './RosterRow';
 
@@ -28,7 +29,7 @@ export function RosterScreen({ route }: StaticScreenProps<{ tripId: string }>): 
   const toast = useToast();
   const { files } = useAdapters();
   const { tripId } = route.params;
-  const query = useGetTripRosterQuery({ id: tripId });
+  const query = useSavedFallback(useGetTripRosterQuery({ id: tripId }), tripId, 'roster');
   const title = t('trips.roster.title');
   return (
     <QueryScreen query={query} title={title} skeleton="rows" onBack={navigation.goBack}>
