@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -17,6 +16,7 @@ import { Skeleton } from './states/Skeleton';
 import { useBottomPadding } from './useBottomPadding';
 import { useRefetchOnResume } from './useRefetchOnResume';
 import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 const GRID_INSET = spacing.md / 2;
 
@@ -60,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={item => item.id}
       numColumns={layout === 'grid' ? 2 : 1}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { Stack } from './Stack';
 import { EmptyState } from './states/EmptyState';
 import { ErrorState } from './states/ErrorState';
 import { Skeleton } from './states/Skeleton';
+import { VirtualList } from './VirtualList';
 
 interface RegionListProps {
   role: 'checkbox' | 'radio';
@@ -61,7 +61,7 @@ export function RegionList({
       <Stack hasGutter>
         <SearchField label={t('common.searchRegions')} value={query} onChange={setQuery} />
       </Stack>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={region => region.id}
         renderItem={({ item, index }) => (

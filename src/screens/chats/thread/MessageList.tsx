@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useMenuTarget } from '../../../components/useMenuTarget';
+import { VirtualList } from '../../../components/VirtualList';
 import { useCurrentUser } from '../../../store/hooks';
 import { createStyles, useColors } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
@@ -103,7 +104,7 @@ export function MessageList({ chat, thread, moderatorLabel }: MessageListProps):
 
   return (
     <Stack isFlexible onLayout={handleResize}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={thread.rows}
         keyExtractor={row => row.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { useBottomPadding } from '../../../components/useBottomPadding';
 import { vehicleIcons } from '../../../components/vehicleIcons';
 import { VehicleTypeChips } from '../../../components/VehicleTypeChips';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../theme/tokens';
 import { searchModels } from './catalogue';
 import type { ModelChoice } from './VehicleForm';
@@ -45,7 +45,7 @@ export function ModelPicker({
       <ChipRow>
         <VehicleTypeChips value={vehicleTypes} onChange={setVehicleTypes} />
       </ChipRow>
-      <FlashList
+      <VirtualList
         data={models}
         keyExtractor={model => model.id}
         renderItem={({ item: { id, name, type, meter }, index }) => (

@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { Text } from '../../../components/Text';
 import { useRefreshControl } from '../../../components/useRefreshControl';
+import { VirtualList } from '../../../components/VirtualList';
 import { formatMoney } from '../../../lib/numbers';
 import type { GarageVehicle } from '../../../store/garage/selectors';
 import { syncGarage } from '../../../store/garage/thunks';
@@ -63,7 +63,7 @@ function VehicleDetails({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
       >
         <VehicleMenu vehicle={vehicle} />
       </AppBar>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({ item, index }) => (
