@@ -44,7 +44,7 @@ export default defineConfig({
       gracefulShutdown,
     },
     {
-      command: `vite build ${webArguments} --emptyOutDir --logLevel error && vite preview ${webArguments} --port ${WEB_PORT}`,
+      command: `vite build ${webArguments} --emptyOutDir --logLevel error && vite preview ${webArguments} --port ${WEB_PORT} --logLevel silent`,
       url: WEB_URL,
       env,
       timeout: 300_000,

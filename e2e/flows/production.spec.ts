@@ -74,6 +74,8 @@ test('the sign-in screen asks the API only whether it is reachable', async ({ op
       requests.add(`${request.method()} ${request.url()}`);
     }
   });
+  const healthResponse = page.waitForResponse('**/api/health');
   await page.goto('/', { waitUntil: 'networkidle' });
+  await healthResponse;
   expect([...requests]).toEqual([`HEAD ${PRODUCTION_URL}/api/health`]);
 });

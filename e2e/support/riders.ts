@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import axios from 'axios';
 
@@ -13,7 +14,9 @@ export const TEST_LOGINS = {
 
 function createHttpClient(accessToken?) {
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-  const client = axios.create({ baseURL: API_URL, headers, proxy: false });
+  // A kept-alive connection can be closed by the server just as a request reuses it.
+  const httpAgent = new Agent({ keepAlive: false });
+  const client = axios.create({ baseURL: API_URL, headers, httpAgent, proxy: false });
   client.interceptors.response.use(
     response => response.data,
     error =>
