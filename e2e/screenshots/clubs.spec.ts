@@ -32,10 +32,12 @@ captureScreen('clubs-request', {
   path: closedClubPath,
   prepare: (page, t) => getButton(page, t('clubs.request.action')).click(),
 });
-captureScreen('clubs-requests', { path: `${path}/requests`, login });
-captureScreen('clubs-bans', { path: `${path}/bans`, login });
+captureScreen('clubs-requests', { path: `${path}/requests`, login, states: DETAIL_STATES });
+captureScreen('clubs-bans', { path: `${path}/bans`, login, states: DETAIL_STATES });
 captureScreen('clubs-editor', { path: `${path}/edit`, login });
 captureScreen('clubs-news-editor', {
   path: `${path}/news/${getDemoId('club_news:forest:club_admin')}/edit`,
   login,
 });
+captureScreen('clubs-new', { path: '/clubs/new' });
+captureScreen('clubs-news-new', { path: `${path}/news/new`, login });

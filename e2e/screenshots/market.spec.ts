@@ -1,5 +1,5 @@
 import { getButton } from '../support/fixtures';
-import { captureScreen, DETAIL_STATES, getDemoId } from '../support/screenshots';
+import { captureScreen, DETAIL_STATES, getDemoId, LIST_STATES } from '../support/screenshots';
 
 const getListingPath = key => `/market/${getDemoId(`listing:${key}`)}`;
 
@@ -18,7 +18,7 @@ captureScreen('market-filters', {
 captureScreen('market-listing', { path: getListingPath('snowmobile'), states: DETAIL_STATES });
 captureScreen('market-own-listing', { path: getListingPath('atv') });
 captureScreen('market-sold-listing', { path: getListingPath('shock_absorbers') });
-captureScreen('market-mine', { path: '/market/mine', states: ['loaded', 'empty'] });
+captureScreen('market-mine', { path: '/market/mine', states: LIST_STATES });
 captureScreen('market-editor', {
   path: '/market/new',
   prepare: (page, t) => getButton(page, t('market.editor.publish')).click(),

@@ -19,6 +19,6 @@ captureScreen('moderation-reason', {
       .first()
       .click(),
 });
-captureScreen('moderation-history', { path: `${path}/history`, login });
-captureScreen('moderation-suspended', { path: `${path}/suspended`, login });
+captureScreen('moderation-history', { path: `${path}/history`, login, states: DETAIL_STATES });
+captureScreen('moderation-suspended', { path: `${path}/suspended`, login, states: DETAIL_STATES });
 captureScreen('moderation-restricted', { path });

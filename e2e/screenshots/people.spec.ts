@@ -48,7 +48,10 @@ captureScreen('people-settings-end', {
   prepare: (page, t) => getButton(page, t('settings.signOut.action')).scrollIntoViewIfNeeded(),
 });
 captureScreen('people-emergency-contact', { path: '/settings/emergency-contact' });
-captureScreen('people-blocked', { path: '/settings/blocked', states: ['loaded', 'empty'] });
+captureScreen('people-blocked', { path: '/settings/blocked', states: LIST_STATES });
 captureScreen('people-deletion', { path: '/delete-account' });
 captureScreen('people-deletion-signed-out', { path: '/delete-account', login: null });
 captureScreen('people-terms-signed-out', { path: '/terms', login: null });
+captureScreen('people-regions', { path: '/settings/regions' });
+captureScreen('people-terms', { path: '/terms' });
+captureScreen('people-privacy', { path: '/privacy' });

@@ -19,6 +19,6 @@ captureScreen('places-review-sheet', {
   prepare: (page, t) => getButton(page, t('places.review.write')).click(),
 });
 captureScreen('places-pending', { path: pendingPath });
-captureScreen('places-own', { path: '/places/mine', states: ['loaded', 'empty'] });
+captureScreen('places-own', { path: '/places/mine', states: LIST_STATES });
 captureScreen('places-propose', { path: '/places/new' });
 captureScreen('places-editor', { path: `${pendingPath}/edit` });

@@ -9,7 +9,7 @@ captureScreen('trips-filters', {
   prepare: (page, t) => getButton(page, t('trips.filters.title')).click(),
 });
 captureScreen('trips-card', { path: tripPath, states: DETAIL_STATES });
-captureScreen('trips-editor', { path: `${tripPath}/edit`, login: 'guide' });
+captureScreen('trips-editor', { path: `${tripPath}/edit`, login: 'guide', states: DETAIL_STATES });
 captureScreen('trips-date-picker', {
   path: '/trips/new',
   prepare: (page, t) => getButton(page, new RegExp(`^${t('trips.editor.startDate')}:`)).click(),
@@ -84,16 +84,28 @@ captureScreen('trips-editor-club', {
   login: 'guide',
   prepare: (page, t) => scrollToText(page, t('trips.editor.visibility')),
 });
-captureScreen('trips-roster', { path: `${tripPath}/roster`, login: 'guide' });
+captureScreen('trips-roster', {
+  path: `${tripPath}/roster`,
+  login: 'guide',
+  states: DETAIL_STATES,
+});
 captureScreen('trips-roster-waitlist', {
   path: `${getTripPath('quarry')}/roster`,
   login: 'clubAdmin',
 });
-captureScreen('trips-reviews', { path: `${getTripPath('kivach')}/reviews` });
-captureScreen('trips-top-guides', { path: '/guides', states: ['loaded', 'empty'] });
-captureScreen('trips-guide-trips', { path: `/riders/${getDemoId('user:guide')}/trips` });
-captureScreen('trips-guide-reviews', { path: `/riders/${getDemoId('user:guide')}/reviews` });
+captureScreen('trips-reviews', { path: `${getTripPath('kivach')}/reviews`, states: DETAIL_STATES });
+captureScreen('trips-top-guides', { path: '/guides', states: LIST_STATES });
+captureScreen('trips-guide-trips', {
+  path: `/riders/${getDemoId('user:guide')}/trips`,
+  states: DETAIL_STATES,
+});
+captureScreen('trips-guide-reviews', {
+  path: `/riders/${getDemoId('user:guide')}/reviews`,
+  states: DETAIL_STATES,
+});
 captureScreen('trips-guide-profile', {
   path: `/riders/${getDemoId('user:guide')}`,
   prepare: (page, t) => scrollToText(page, t('trips.guides.rating')),
 });
+captureScreen('trips-new', { path: '/trips/new' });
+captureScreen('trips-duplicate', { path: `${tripPath}/duplicate`, login: 'guide' });

@@ -23,7 +23,12 @@ export const LIST_STATES: State[] = ['loaded', 'empty', 'loading', 'failed', 'of
 export const DETAIL_STATES: State[] = ['loaded', 'loading', 'failed', 'offline'];
 
 const VIEWPORTS = { 390: { width: 390, height: 844 }, 360: { width: 360, height: 640 } };
-const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-en-390,dark-ru-360').split(',');
+const ALL_VARIANTS = ['light', 'dark'].flatMap(colorScheme =>
+  ['en', 'ru'].flatMap(language =>
+    Object.keys(VIEWPORTS).map(width => `${colorScheme}-${language}-${width}`),
+  ),
+);
+const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(',') ?? ALL_VARIANTS;
 // The requests of a screen, without those that every screen shares.
 const SCREEN_REQUESTS = /\/api\/(?!(me|regions|health)$|socket\.io)/;
 const ROUTE_HANDLERS = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatNumber } from '../lib/numbers';
+import { formatRating } from '../lib/numbers';
 import { sizes } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -20,10 +20,10 @@ export function Rating({ value }: { value: number }): ReactElement {
       gap="xs"
       accessible
       role="img"
-      aria-label={t('common.rating', { value: formatNumber(value) })}
+      aria-label={t('common.rating', { value: formatRating(value) })}
     >
       <Icon icon={Star} color="warningText" size={14} />
-      <Text variant="metadata">{formatNumber(value)}</Text>
+      <Text variant="metadata">{formatRating(value)}</Text>
     </Row>
   );
 }

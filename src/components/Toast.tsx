@@ -15,13 +15,14 @@ import { getErrorMessage } from '../i18n/errorMessages';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import { createStyles } from '../theme/theme';
 import { radius, shadows, spacing } from '../theme/tokens';
-import { Icon } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4_000;
 
 interface Toast {
-  showMessage: (text: string) => void;
+  /** `icon` defaults to a check mark, which suits the result of the user's own action. */
+  showMessage: (text: string, icon?: IconComponent) => void;
   /** Shows the user's text for a rejected request. */
   showError: (error: unknown) => void;
 }
@@ -35,11 +36,11 @@ export function useToast(): Toast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [message, setMessage] = useState<{ text: string; isError: boolean }>();
+  const [message, setMessage] = useState<{ text: string; icon: IconComponent }>();
   const toast = useMemo<Toast>(
     () => ({
-      showMessage: text => setMessage({ text, isError: false }),
-      showError: error => setMessage({ text: getErrorMessage(error), isError: true }),
+      showMessage: (text, icon = CircleCheck) => setMessage({ text, icon }),
+      showError: error => setMessage({ text: getErrorMessage(error), icon: CircleAlert }),
     }),
     [],
   );
@@ -59,7 +60,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {message && (
         <View style={[styles.container, { top: insets.top + spacing.md }]}>
           <View role="alert" accessible style={styles.toast}>
-            <Icon icon={message.isError ? CircleAlert : CircleCheck} color="background" />
+            <Icon icon={message.icon} color="background" />
             <Text variant="control" color="background" style={styles.text}>
               {message.text}
             </Text>

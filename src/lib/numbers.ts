@@ -25,6 +25,10 @@ export function formatNumber(value: number, maximumFractionDigits: 0 | 1 | 2 = 1
   return formatDigits(String(Number(value.toFixed(maximumFractionDigits))));
 }
 
+export function formatRating(value: number): string {
+  return formatDigits(value.toFixed(1));
+}
+
 /** Formats minor units as roubles without the sign, as a form field shows them. */
 export function formatAmount(minorUnits: number): string {
   return formatDigits((minorUnits / 100).toFixed(minorUnits % 100 === 0 ? 0 : 2));

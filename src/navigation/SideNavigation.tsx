@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColumnMargin } from '../components/ContentColumn';
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import { Row } from '../components/Stack';
@@ -12,6 +13,7 @@ import { Touchable } from '../components/Touchable';
 import { createStyles } from '../theme/theme';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { TAB_ICONS, type TabName } from './tabIcons';
+import { useTabLabels } from './useTabLabels';
 
 const SIDE_NAVIGATION_WIDTH = 208;
 
@@ -27,6 +29,7 @@ interface SideNavigationProps {
 
 export function SideNavigation({ activeTab, onSelectTab }: SideNavigationProps): ReactElement {
   const { t } = useTranslation();
+  const getTabLabels = useTabLabels();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -38,6 +41,7 @@ export function SideNavigation({ activeTab, onSelectTab }: SideNavigationProps):
       <View role="tablist" style={styles.tabs}>
         {(Object.keys(TAB_ICONS) as TabName[]).map(tab => {
           const isActive = tab === activeTab;
+          const { label, unreadCount } = getTabLabels(tab);
           const color = isActive ? 'onAccent' : 'textSecondary';
           return (
             <Touchable
@@ -49,8 +53,9 @@ export function SideNavigation({ activeTab, onSelectTab }: SideNavigationProps):
             >
               <Icon icon={TAB_ICONS[tab]} color={color} />
               <Text variant="row" color={color}>
-                {t(`common.tabs.${tab}`)}
+                {label}
               </Text>
+              {!isActive && <CountBadge count={unreadCount} />}
             </Touchable>
           );
         })}

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -11,12 +10,13 @@ import { createStyles } from '../theme/theme';
 import { durations, radius, shadows, sizes, spacing } from '../theme/tokens';
 import { useHasSideNavigation } from './SideNavigation';
 import { TAB_ICONS, type TabName } from './tabIcons';
+import { useTabLabels } from './useTabLabels';
 
 const BAR_PADDING = 6;
 const INACTIVE_TAB_WIDTH = 48;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
-  const { t } = useTranslation();
+  const getTabLabels = useTabLabels();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const hasSideNavigation = useHasSideNavigation();
@@ -46,12 +46,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         />
         {state.routes.map((route, index) => {
           const isActive = index === state.index;
-          const label = t(`common.tabs.${route.name as TabName}`);
+          const { label, accessibilityLabel, unreadCount } = getTabLabels(route.name as TabName);
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={label}
+              aria-label={accessibilityLabel}
               aria-selected={isActive}
               style={[styles.tab, isActive ? styles.activeTab : styles.inactiveTab]}
               onPress={() => {
@@ -63,6 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 icon={TAB_ICONS[route.name as TabName]}
                 color={isActive ? 'onAccent' : 'textMuted'}
               />
+              {unreadCount > 0 && !isActive && <View style={styles.unreadDot} />}
               {isActive && (
                 <Text variant="control" color="onAccent" maxFontSizeMultiplier={1.3}>
                   {label}
@@ -104,6 +105,17 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+  },
+  unreadDot: {
+    position: 'absolute',
+    top: 6,
+    right: 8,
+    width: 12,
+    height: 12,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.accentText,
   },
   activeTab: { paddingHorizontal: 14 },
   inactiveTab: { width: INACTIVE_TAB_WIDTH },

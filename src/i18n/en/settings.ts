@@ -8,6 +8,7 @@ export const settings = {
     Friends: { title: 'Friends', subtitle: 'Invite, find' },
     RidingRules: { title: 'Rules', subtitle: '30 for newcomers' },
     moderation: 'Moderation',
+    queueSize: '{{total}} waiting',
     tripCount_one: '{{count}} trip',
     tripCount_other: '{{count}} trips',
     clubCount_one: '{{count}} club',

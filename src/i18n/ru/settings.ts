@@ -8,6 +8,7 @@ export const settings = {
     Friends: { title: 'Друзья', subtitle: 'Позвать, найти' },
     RidingRules: { title: 'Правила', subtitle: '30 для новичков' },
     moderation: 'Модерация',
+    queueSize: 'В очереди: {{total}}',
     tripCount_one: '{{count}} поездка',
     tripCount_few: '{{count}} поездки',
     tripCount_many: '{{count}} поездок',

@@ -73,6 +73,11 @@ function Queues(): ReactElement {
   const places = usePagedList('listPendingPlaces', {}, { skip: queue !== 'place' });
   const reports = usePagedList('listOpenReports', {}, { skip: queue !== 'report' });
 
+  function selectQueue(name: Queue): void {
+    setQueue(name);
+    void refetchCounts();
+  }
+
   function formatLabel(name: Queue): string {
     const count = counts?.[`${name}Count`];
     const label = t(`moderation.queues.${name}.name`);
@@ -96,7 +101,7 @@ function Queues(): ReactElement {
         <SegmentedControl
           options={QUEUES.map(value => ({ value, label: formatLabel(value) }))}
           value={queue}
-          onChange={setQueue}
+          onChange={selectQueue}
         />
       </Stack>
       {queue === 'track' && (

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import { useEffect } from 'react';
 
 import { useAdapters } from '../../adapters/adapters';
@@ -47,7 +48,7 @@ export function usePushNotifications(): void {
       dispatch(api.util.invalidateTags(['notifications', ...(subject ? STALE_TAGS[subject] : [])]));
       // A sign-in is nearly always the user's own, so the bell's count is enough.
       if (subject !== 'device') {
-        toast.showMessage(getNotificationText(notification));
+        toast.showMessage(getNotificationText(notification), Bell);
       }
     });
     void dispatch(registerDevice(push, controller.signal));

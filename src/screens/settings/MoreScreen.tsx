@@ -4,7 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -21,6 +20,7 @@ import { UserRow } from '../../components/UserRow';
 import { formatPhone } from '../../lib/phones';
 import { useCurrentUser } from '../../store/hooks';
 import { useUnreadMessageCount } from '../chats/useUnreadMessageCount';
+import { ModerationRow } from './ModerationRow';
 import { MoreTile } from './MoreTile';
 import { SettingsRow } from './SettingsRow';
 
@@ -74,13 +74,7 @@ export function MoreScreen(): ReactElement {
           })}
         </Row>
         <RowGroup>
-          {user.isModerator && (
-            <SettingsRow
-              icon={ShieldCheck}
-              title={t('settings.more.moderation')}
-              onPress={() => navigation.navigate('Moderation')}
-            />
-          )}
+          {user.isModerator && <ModerationRow />}
           <SettingsRow
             icon={Settings}
             title={t('settings.title')}

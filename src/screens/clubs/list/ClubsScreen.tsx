@@ -24,12 +24,6 @@ export function ClubsScreen(): ReactElement {
   const clubs = usePagedList('listClubs', { query });
   const openEditor = (): void => navigation.navigate('NewClub');
 
-  // The tab stays mounted while unread counts, decisions and the user's regions change elsewhere.
-  useEffect(
-    () => navigation.addListener('focus', () => clubs.canRefetchInPlace && clubs.refetch()),
-    [navigation, clubs],
-  );
-
   const ownClubs = clubs.items?.filter(club => club.role) ?? [];
   const otherClubs = clubs.items?.filter(club => !club.role);
   // The user's clubs come first. When they fill every loaded page, the list has no end to reach.

@@ -44,3 +44,11 @@ test('a filter chosen in the feed applies to the calendar', async () => {
   const [request] = server.listRequests('GET /trips/calendar/days');
   expect(request.params.vehicleTypes).toEqual(['enduro']);
 });
+
+test('the feed shows a trip that was published while another tab was open', async () => {
+  const { server } = await renderApp();
+  await press('Garage', 'tab');
+  server.routes['GET /trips'] = buildPage([buildTrip()]);
+  await press('Trips', 'tab');
+  expect(await screen.findByText('Ladoga skerries')).toBeOnTheScreen();
+});

@@ -18,7 +18,7 @@ import { ErrorState } from '../../../components/states/ErrorState';
 import { Skeleton } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/Text';
 import { useRefetchOnResume } from '../../../components/useRefetchOnResume';
-import { formatNumber } from '../../../lib/numbers';
+import { formatNumber, formatRating } from '../../../lib/numbers';
 import { GuideBadge } from '../GuideBadge';
 import { ListPreview, PREVIEW_LIMIT } from '../ListPreview';
 import { GuideReviewsPreview } from '../reviews/ReviewPreviews';
@@ -48,7 +48,7 @@ export function GuideProfileSection({ userId }: { userId: string }): ReactElemen
       />
     );
   }
-  const rating = profile.avgRating === null ? '—' : formatNumber(profile.avgRating);
+  const rating = profile.avgRating === null ? '—' : formatRating(profile.avgRating);
   return (
     <>
       <StatCard
