@@ -47,6 +47,9 @@ export function PlacesScreen(): ReactElement {
     [places, query, viewport],
   );
 
+  // The whole directory is too large to refetch on each return from a place.
+  const retryDirectory = directory.isError ? directory.refetch : undefined;
+
   const answeredQuery = places ? query : '';
   const fitPlaces = (): void => camera.fitPoints(places ?? []);
   const fitMatches = useEffectEvent(fitPlaces);
@@ -101,7 +104,7 @@ export function PlacesScreen(): ReactElement {
         onChange={setDrawerIndex}
       >
         <PagedList
-          list={createListState(listedPlaces, directory)}
+          list={createListState(listedPlaces, { ...directory, refetch: retryDirectory })}
           layout="rows"
           renderItem={place => <PlaceRow place={place} />}
           emptyState={emptyState}
