@@ -11,7 +11,7 @@ from sqlalchemy.orm import aliased
 from koleya.chats.membership import count_unread
 from koleya.clubs import access
 from koleya.clubs.models import Club, ClubRole, Membership, MembershipStatus
-from koleya.core.database import VIEWER_ID, Row, fetch_row, fetch_rows, inline_enum
+from koleya.core.database import VIEWER_ID, Row, fetch_row, fetch_rows, inline_enum, match_any
 from koleya.core.errors import ForbiddenError, NotFoundError
 from koleya.core.pagination import PageContent, Paginator
 from koleya.core.resources import Session
@@ -56,10 +56,15 @@ SELECT_DETAIL = SELECT_SUMMARY.add_columns(
     access.is_club_admin(Club.id).label("can_manage"),
 ).where(Club.id == bindparam("club_id"))
 
-IS_JOINED_REQUESTED_OR_LOCAL = or_(
-    Membership.status.in_([MembershipStatus.MEMBER, MembershipStatus.PENDING]),
-    Club.region_id.in_(select(func.unnest(User.region_ids)).where(User.id == VIEWER_ID)),
+JOINED_OR_REQUESTED_IDS = select(OtherMembership.club_id).where(
+    OtherMembership.user_id == VIEWER_ID,
+    OtherMembership.status.in_([MembershipStatus.MEMBER, MembershipStatus.PENDING]),
 )
+IS_JOINED_REQUESTED_OR_LOCAL = or_(
+    match_any(Club.id, JOINED_OR_REQUESTED_IDS),
+    match_any(Club.region_id, select(func.unnest(User.region_ids)).where(User.id == VIEWER_ID)),
+)
+
 CLUB_SORT_KEY = (IS_MEMBER, Club.member_count, Club.id)
 CLUB_PAGINATOR = Paginator(
     tuple[bool, CursorInteger, UUID],

@@ -10,7 +10,10 @@ from sqlalchemy import (
     ColumnElement,
     CursorResult,
     Executable,
+    SelectBase,
+    SQLColumnExpression,
     Uuid,
+    any_,
     bindparam,
     func,
     literal_column,
@@ -31,6 +34,14 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
 def inline_enum(member: StrEnum) -> ColumnElement[Any]:
     """Render `member` as a SQL literal, so that a prepared plan can use a partial index."""
     return literal_column(f"'{member.value}'")
+
+
+def match_any(column: SQLColumnExpression[Any], values: SelectBase) -> ColumnElement[bool]:
+    """`column IN (values)` for a short list, which is read once and then looked up by index.
+
+    With IN, the planner can choose to scan the table and run `values` again for each row.
+    """
+    return column == any_(func.array(values.scalar_subquery()))
 
 
 def build_json_object(**columns: Any) -> ColumnElement[Any]:

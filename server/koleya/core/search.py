@@ -7,7 +7,7 @@ from typing import Annotated, Any
 from unicodedata import normalize
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Computed, Index, Text, and_, true
+from sqlalchemy import ColumnElement, Computed, Index, Text, and_, literal, true
 from sqlalchemy.orm import MappedColumn, QueryableAttribute, mapped_column
 
 from koleya.core.schemas import ShortText
@@ -42,4 +42,7 @@ def create_search_patterns(query: str) -> list[str]:
 
 def match_search_query(column: QueryableAttribute[str], query: str) -> ColumnElement[bool]:
     """Every word of `query` occurs in `column`. An empty query matches every row."""
-    return and_(true(), *(column.like(pattern) for pattern in create_search_patterns(query)))
+    patterns = [literal(pattern) for pattern in create_search_patterns(query)]
+    # A rare word needs the trigram index and a common one the list's own order. IS NULL is never
+    # true, but it makes a plan for unknown words look costly, so each search is planned anew.
+    return and_(true(), *(pattern.is_(None) | column.like(pattern) for pattern in patterns))

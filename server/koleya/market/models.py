@@ -26,7 +26,15 @@ class ListingStatus(StrEnum):
 class Listing(Base):
     __tablename__ = "listings"
     __table_args__ = (
-        Index(None, "created_at", "id", postgresql_where=text("status = 'active'")),
+        # The last two columns let a filter skip rows without reading the table.
+        Index(
+            None,
+            "created_at",
+            "id",
+            "category",
+            "price",
+            postgresql_where=text("status = 'active'"),
+        ),
         Index(None, "price", postgresql_where=text("status = 'active'")),
         Index(None, "seller_id", "created_at", "id"),
         Index(None, "vehicle_id", postgresql_where=text("vehicle_id IS NOT NULL")),

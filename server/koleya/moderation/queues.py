@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, exists, func, select, tuple_
+from sqlalchemy import ColumnElement, ScalarSelect, Select, false, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from koleya.core.database import Row, fetch_rows, inline_enum
@@ -33,6 +33,12 @@ class Queue:
 
 def select_user(user_id: InstrumentedAttribute[Any]) -> ScalarSelect[Any]:
     return select(select_user_summary()).where(User.id == user_id).scalar_subquery()
+
+
+def check_author(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    # With EXISTS, the planner hashes the whole table of users.
+    is_true = select(condition).where(User.id == Report.author_id).scalar_subquery()
+    return func.coalesce(is_true, false())
 
 
 PENDING = inline_enum(ApprovalStatus.PENDING)
@@ -63,17 +69,14 @@ REPORT_COUNT = select(func.count()).where(
     OtherReport.target_type == Report.target_type,
     OtherReport.resolved_at.is_(None),
 )
-AUTHOR_EXISTS = exists().where(User.id == Report.author_id)
 OPEN_REPORTS = Queue(
     select(
         *Report.__table__.columns,
         select_user(Report.reporter_id).label("reporter"),
         select_user(Report.author_id).label("author"),
         REPORT_COUNT.scalar_subquery().label("report_count"),
-        AUTHOR_EXISTS.where(User.suspended_at.is_not(None)).label("is_author_suspended"),
-        AUTHOR_EXISTS.where(User.suspended_at.is_(None), ~User.is_moderator).label(
-            "can_suspend_author"
-        ),
+        check_author(User.suspended_at.is_not(None)).label("is_author_suspended"),
+        check_author(User.suspended_at.is_(None) & ~User.is_moderator).label("can_suspend_author"),
     ).where(IS_OPEN),
     Report.created_at,
 )

@@ -31,7 +31,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from koleya.clubs.models import Membership, MembershipStatus
-from koleya.core.database import VIEWER_ID, Row, fetch_rows, inline_enum
+from koleya.core.database import VIEWER_ID, Row, fetch_rows, inline_enum, match_any
 from koleya.core.models import get_utc_now
 from koleya.core.pagination import PageContent
 from koleya.core.resources import Session
@@ -96,7 +96,7 @@ def select_listed_trips(
     listed = select(Trip.id, Trip.start_date, Trip.end_date).where(IS_LISTED, period)
     if is_paged:
         listed = limit_to_page(listed)
-    subscribed = listed.where(Trip.id.in_(SUBSCRIBED_TRIP_IDS))
+    subscribed = listed.where(match_any(Trip.id, SUBSCRIBED_TRIP_IDS))
     if is_following_only:
         return subscribed.where(is_followed_by_viewer(Trip.guide_id)).subquery()
     # Reads each region's range of ix_trips_feed separately, and merges the results.

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Uuid
+from sqlalchemy import ForeignKey, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,6 +11,9 @@ from koleya.core.search import create_search_column
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "suspended_at", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     phone: Mapped[str] = mapped_column(unique=True)
