@@ -42,7 +42,7 @@ test('a guide uploads a track in the editor and the card shows it', async ({ ope
   await getButton(page, 'Upload a GPX file').click();
   await chooseGpxFile(page, { name: 'Lakeside loop.gpx' });
   await page.getByRole('dialog').getByRole('button', { name: 'Upload', exact: true }).click();
-  await getButton(page, 'Remove the track').waitFor();
+  await getButton(page, /^Lakeside loop/).waitFor();
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Open the map').waitFor();
@@ -72,13 +72,14 @@ test('a completed trip offers its distance once, on any device', async ({ openAp
   const trip = await createCompletedTrip(guide, [rider], { trackId: await uploadTrack(guide) });
   const page = await openApp(rider, `/trips/${trip.id}`);
 
-  await getButton(page, /^Add 12\.5\skm to the odometer/).click();
+  await page.getByText(/^Add 12\.5\skm to the odometer/).waitFor();
+  await getButton(page, 'Add').click();
   await expect.poll(async () => (await rider.api.get('/garage')).vehicles[0].reading).toBe(112.5);
 
   const otherDevice = await openApp(rider, `/trips/${trip.id}`);
   await getButton(otherDevice, 'Open the map').waitFor();
-  await expect(getButton(otherDevice, /odometer/)).toHaveCount(0);
-  await getButton(otherDevice, /^Post a story/).click();
+  await expect(otherDevice.getByText(/to the odometer/)).toHaveCount(0);
+  await getButton(otherDevice, 'Post').click();
   await expect(getButton(otherDevice, /: Forest loop$/)).toBeVisible();
 });
 
@@ -123,6 +124,7 @@ test('a listing started from the garage shows its log without costs or notes', a
   await page.getByText('Kept by the owner').waitFor();
 
   const buyerPage = await openApp(buyer, page.url());
+  await getButton(buyerPage, /^Service history attached/).click();
   await expect(buyerPage.getByText('Engine oil')).toBeVisible();
   await expect(buyerPage.getByText(/Paid in cash|777/)).toHaveCount(0);
 });

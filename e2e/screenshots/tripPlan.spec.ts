@@ -38,6 +38,14 @@ captureScreen('trip-plan-track', {
   path: getTripPath('ladoga'),
   prepare: page => scrollToText(page, 'Ladoga skerries loop'),
 });
+captureScreen('trip-plan-track-offline', {
+  path: getTripPath('ladoga'),
+  async prepare(page, t) {
+    await waitUntilSaved(page, t);
+    await page.context().setOffline(true);
+    await scrollToText(page, 'Ladoga skerries loop');
+  },
+});
 captureScreen('trip-plan-offers', { path: getTripPath('kivach') });
 captureScreen('trip-plan-track-field', {
   path: `${getTripPath('ladoga')}/edit`,
@@ -50,7 +58,7 @@ captureScreen('trip-plan-track-picker', {
 });
 captureScreen('market-service-log', {
   path: `/market/${getDemoId('listing:snowmobile')}`,
-  prepare: (page, t) => scrollToText(page, t('market.serviceLog.disclaimer')),
+  prepare: (page, t) => getButton(page, new RegExp(`^${t('market.serviceLog.attached')}`)).click(),
 });
 captureScreen('market-vehicle-editor', {
   path: `/market/new?vehicleId=${getDemoId('vehicle:moose')}`,

@@ -4,24 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components/ConfirmDialog';
 
+/** Returns a function that resolves true when the user agrees to lose their input. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}
+
 /** Asks before a form with unsaved input closes. Call the result after saving, to skip that. */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data: { action } }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canLeave) {
+    if (isSavedRef.current || (await confirmDiscard())) {
       navigation.dispatch(action);
     }
   });

@@ -42,9 +42,10 @@ export const market = {
   serviceLog: {
     title: 'Service log',
     keptByOwner: 'Kept by the owner',
-    entries_one: '{{count}} entry',
-    entries_other: '{{count}} entries',
-    showAll: 'Show all',
+    attached: 'Service history attached',
+    summary_one: '{{count}} entry · last at {{reading}}',
+    summary_other: '{{count}} entries · last at {{reading}}',
+    entries: 'Entries',
     disclaimer: 'The seller keeps this log in their Koleya garage. Nobody has checked it.',
     hint: 'Buyers see dates, readings and jobs, later ones too. Costs and notes stay private.',
     none: "Don't attach",

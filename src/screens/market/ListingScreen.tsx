@@ -52,13 +52,13 @@ export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }
                 {listing.description}
               </Text>
             )}
+            {listing.serviceLog && <ServiceLog log={listing.serviceLog} />}
             <RowGroup>
               <UserRow
                 user={listing.seller}
                 subtitle={t('market.listedOn', { date: formatShortDate(listing.createdAt) })}
               />
             </RowGroup>
-            {listing.serviceLog && <ServiceLog log={listing.serviceLog} />}
           </ScrollBody>
           {listing.canEdit ? (
             <SellerActions listing={listing} />

@@ -1,3 +1,5 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,54 +7,82 @@ import type { ListingServiceLog } from '../../api/generated';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
+import { ModalScreen } from '../../components/ModalScreen';
+import { Notice } from '../../components/Notice';
+import { ScrollBody } from '../../components/ScrollBody';
 import { Row } from '../../components/Stack';
+import { StatCard } from '../../components/StatCard';
 import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
 import { formatDate } from '../../lib/dates';
+import { formatNumber } from '../../lib/numbers';
 import { formatJobs, formatReading } from '../garage/garageText';
 import { JobTile } from '../garage/JobTile';
-import Gauge from 'lucide-react-native/icons/gauge';
 
-const PREVIEW_ENTRY_COUNT = 3;
+interface ServiceLogProps {
+  log: ListingServiceLog;
+}
 
-export function ServiceLog({ log }: { log: ListingServiceLog }): ReactElement {
+/** The row that opens a listing's log. Renders nothing for a log without entries. */
+export function ServiceLog({ log }: ServiceLogProps): ReactElement | null {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const entries = isExpanded ? log.entries : log.entries.slice(0, PREVIEW_ENTRY_COUNT);
-  const expandAction = {
-    label: t('market.serviceLog.showAll'),
-    onPress: () => setIsExpanded(true),
-  };
+  const [isOpen, setIsOpen] = useState(false);
+  const [lastEntry] = log.entries;
+  if (!lastEntry) {
+    return null;
+  }
   return (
     <>
-      <SectionHeader
-        title={t('market.serviceLog.title')}
-        action={entries.length < log.entries.length ? expandAction : undefined}
-      />
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={Gauge} tone="neutral" />}
-          title={[log.modelName, log.year].filter(Boolean).join(', ')}
-          subtitle={`${formatReading(log.reading, log.meter)} · ${t('market.serviceLog.entries', { count: log.entryCount })}`}
+          leading={<IconTile icon={ClipboardList} />}
+          title={t('market.serviceLog.attached')}
+          subtitle={t('market.serviceLog.summary', {
+            count: log.entryCount,
+            reading: formatReading(lastEntry.reading, log.meter),
+          })}
+          onPress={() => setIsOpen(true)}
         >
           <Row>
-            <Tag tone="accent" label={t('market.serviceLog.keptByOwner')} />
+            <Tag label={t('market.serviceLog.keptByOwner')} />
           </Row>
         </ListRow>
+      </RowGroup>
+      {isOpen && (
+        <ModalScreen
+          title={t('market.serviceLog.title')}
+          subtitle={[log.modelName, log.year].filter(Boolean).join(' · ')}
+          onClose={() => setIsOpen(false)}
+        >
+          <ServiceLogEntries log={log} />
+        </ModalScreen>
+      )}
+    </>
+  );
+}
+
+function ServiceLogEntries({ log }: ServiceLogProps): ReactElement {
+  const { t } = useTranslation();
+  const { meter, reading, entries, entryCount } = log;
+  return (
+    <ScrollBody>
+      <Notice icon={UserPen} tone="neutral" text={t('market.serviceLog.disclaimer')} />
+      <StatCard
+        stats={[
+          { label: t(`garage.meters.${meter}`), value: formatReading(reading, meter) },
+          { label: t('market.serviceLog.entries'), value: formatNumber(entryCount) },
+        ]}
+      />
+      <RowGroup>
         {entries.map((entry, index) => (
           <ListRow
             key={index}
             leading={<JobTile jobCodes={entry.jobCodes} />}
             title={formatJobs(entry.jobCodes)}
             titleLines={0}
-            subtitle={`${formatDate(entry.date)} · ${formatReading(entry.reading, log.meter)}`}
+            subtitle={`${formatDate(entry.date)} · ${formatReading(entry.reading, meter)}`}
           />
         ))}
       </RowGroup>
-      <Text variant="caption" color="textMuted">
-        {t('market.serviceLog.disclaimer')}
-      </Text>
-    </>
+    </ScrollBody>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Gauge from 'lucide-react-native/icons/gauge';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   api,
@@ -11,14 +11,16 @@ import {
   type TripDetail,
   useCloseCompletionOfferMutation,
 } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { Row } from '../../../components/Stack';
 import { useToast } from '../../../components/Toast';
 import { type GarageVehicle, selectVehicles } from '../../../store/garage/selectors';
 import { queueReadingUpdate } from '../../../store/garage/thunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme/tokens';
 import { formatReading } from '../../garage/garageText';
 import { getServiceSchedule, roundReading } from '../../garage/serviceSchedule';
 import { listTripVehicles } from './serviceCheck';
@@ -35,7 +37,7 @@ export function CompletionOffers({ trip, routeKm }: CompletionOffersProps): Reac
   const dispatch = useAppDispatch();
   const toast = useToast();
   const garage = useAppSelector(selectVehicles);
-  const [requestClosing, { isLoading }] = useCloseCompletionOfferMutation();
+  const [requestClosing, { isLoading, originalArgs }] = useCloseCompletionOfferMutation();
   const distance = roundReading(routeKm ?? 0);
   const hasStoryOffer = trip.completionOffers.includes('story');
   const vehicles =
@@ -61,15 +63,25 @@ export function CompletionOffers({ trip, routeKm }: CompletionOffersProps): Reac
     onClosed?.();
   }
 
-  function renderDeclineButton(offer: CompletionOffer): ReactElement {
+  function renderButtons(offer: CompletionOffer, onAccepted: () => void): ReactElement {
     return (
-      <IconButton
-        icon={X}
-        variant="plain"
-        label={t(`tripPlan.offers.decline.${offer}`)}
-        isDisabled={isLoading}
-        onPress={() => closeOffer(offer)}
-      />
+      <Row isWrapping style={styles.buttons}>
+        <Button
+          variant="secondary"
+          isSmall
+          label={t(`tripPlan.offers.accept.${offer}`)}
+          isLoading={isLoading && originalArgs?.offer === offer}
+          onPress={() => closeOffer(offer, onAccepted)}
+        />
+        <Button
+          variant="text"
+          isSmall
+          label={t('tripPlan.offers.skip')}
+          accessibleLabel={t(`tripPlan.offers.decline.${offer}`)}
+          isDisabled={isLoading}
+          onPress={() => closeOffer(offer)}
+        />
+      </Row>
     );
   }
 
@@ -88,9 +100,9 @@ export function CompletionOffers({ trip, routeKm }: CompletionOffersProps): Reac
         title={t('tripPlan.offers.addDistance', { distance: formatReading(distance, 'km') })}
         titleLines={0}
         subtitle={t('tripPlan.offers.newReading', texts)}
-        action={renderDeclineButton('odometer')}
-        onPress={isLoading ? undefined : () => closeOffer('odometer', addDistance)}
-      />
+      >
+        {renderButtons('odometer', addDistance)}
+      </ListRow>
     );
   }
 
@@ -103,10 +115,12 @@ export function CompletionOffers({ trip, routeKm }: CompletionOffersProps): Reac
           leading={<IconTile icon={Camera} />}
           title={t('tripPlan.offers.postStory')}
           subtitle={t('tripPlan.offers.storyHint')}
-          action={renderDeclineButton('story')}
-          onPress={isLoading ? undefined : () => closeOffer('story', openStoryEditor)}
-        />
+        >
+          {renderButtons('story', openStoryEditor)}
+        </ListRow>
       )}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.xs } });

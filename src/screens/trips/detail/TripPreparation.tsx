@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TripDetail } from '../../../api/generated';
+import type { Meter, TripDetail } from '../../../api/generated';
 import { RowGroup } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -48,6 +49,23 @@ export function TripPreparation({ trip, routeKm }: TripPreparationProps): ReactE
   );
 }
 
+/** "in 120 km, route 184 km". */
+function formatDetails(t: TFunction, check: ServiceCheck, meter: Meter, routeKm?: number): string {
+  if (check.status === 'noRecord') {
+    return t('tripPlan.service.logFirst');
+  }
+  const parts: string[] = [];
+  const remaining = check.jobs[0]?.remaining ?? 0;
+  if (remaining !== 0) {
+    const reading = formatReading(Math.abs(remaining), meter);
+    parts.push(t(remaining < 0 ? 'tripPlan.service.over' : 'tripPlan.service.left', { reading }));
+  }
+  if (routeKm !== undefined && meter === 'km') {
+    parts.push(t('tripPlan.service.route', { length: formatLength(t, routeKm) }));
+  }
+  return parts.join(', ');
+}
+
 interface ServiceCheckRowProps {
   vehicle: GarageVehicle;
   routeKm: number | undefined;
@@ -56,23 +74,15 @@ interface ServiceCheckRowProps {
 function ServiceCheckRow({ vehicle, routeKm }: ServiceCheckRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, jobs } = getServiceCheck(vehicle, routeKm);
-  const [nearestJob, ...otherJobs] = jobs;
-  const route = routeKm !== undefined && vehicle.meter === 'km' && formatLength(t, routeKm);
-  const details = [
-    nearestJob &&
-      nearestJob.remaining !== 0 &&
-      t(nearestJob.remaining < 0 ? 'tripPlan.service.over' : 'tripPlan.service.left', {
-        reading: formatReading(Math.abs(nearestJob.remaining), vehicle.meter),
-      }),
-    status !== 'noRecord' && route && t('tripPlan.service.route', { length: route }),
-  ].filter(Boolean);
+  const check = getServiceCheck(vehicle, routeKm);
+  const { status, jobs } = check;
+  const [nearestJob] = jobs;
+  const jobCodes = jobs.map(job => job.code);
 
   function openGarage(): void {
     if (status === 'ok') {
       navigation.navigate('Vehicle', { vehicleId: vehicle.id });
     } else {
-      const jobCodes = jobs.map(job => job.code);
       navigation.navigate('NewServiceEntry', { vehicleId: vehicle.id, jobCodes });
     }
   }
@@ -82,17 +92,17 @@ function ServiceCheckRow({ vehicle, routeKm }: ServiceCheckRowProps): ReactEleme
       leading={<IconTile icon={Wrench} tone={STATUS_TONES[status]} />}
       title={t(`tripPlan.service.${status}`, {
         job:
-          nearestJob?.code === 'oil'
-            ? t('tripPlan.service.oil')
-            : formatJobs(jobs.slice(0, 1).map(job => job.code)),
+          nearestJob?.code === 'oil' ? t('tripPlan.service.oil') : formatJobs(jobCodes.slice(0, 1)),
       })}
       titleLines={0}
-      subtitle={[vehicle.name, details.join(', ')].filter(Boolean).join(' · ')}
+      subtitle={[vehicle.name, formatDetails(t, check, vehicle.meter, routeKm)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={openGarage}
     >
-      {otherJobs.length > 0 && (
+      {jobs.length > 1 && (
         <Text variant="caption" color="textSecondary">
-          {t('tripPlan.service.otherJobs', { jobs: formatJobs(otherJobs.map(job => job.code)) })}
+          {formatJobs(jobCodes)}
         </Text>
       )}
     </ListRow>

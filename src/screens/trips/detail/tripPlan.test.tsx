@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildChat } from '../../../../test/builders/chats';
 import { buildGarage, buildVehicle } from '../../../../test/builders/garage';
@@ -8,6 +8,7 @@ import { buildTrip } from '../../../../test/builders/trips';
 import { buildMe, buildPage, buildUserSummary } from '../../../../test/builders/users';
 import { dropConnection } from '../../../../test/FakeServer';
 import { advanceTime, press, renderApp, setConnected } from '../../../../test/renderApp';
+import { en } from '../../../i18n/en';
 
 const GUIDED_TRIP = buildTrip({ guide: buildMe(), isGuide: true, canOpenChat: true });
 const ROSTER = {
@@ -73,7 +74,7 @@ test('the odometer stays unchanged when the answer to its offer is not delivered
     'DELETE /trips/trip-1/completion-offers/odometer': dropConnection,
   });
 
-  await press(/to the odometer/);
+  await press('Add');
 
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
   expect(server.listRequests('PUT /garage/vehicles/moose/reading')).toEqual([]);
@@ -83,4 +84,17 @@ test('a vehicle with an hour meter gets no odometer offer', async () => {
   await renderCompletedTrip(buildVehicle({ meter: 'hours' }));
   await screen.findByRole('button', { name: 'Open the map' });
   expect(screen.queryByText(/to the odometer/)).toBeNull();
+});
+
+test('leaving the track upload in the trip editor asks before it drops the input', async () => {
+  await renderApp({ path: '/trips/new', routes: { 'GET /tracks': buildPage([]) } });
+  await press(/^Track:/);
+  await press('Upload a GPX file');
+  const picker = within(screen.getAllByLabelText(en.tracks.upload.title)[0]);
+  fireEvent.press(picker.getByRole('checkbox', { name: 'ATV' }));
+  await advanceTime(50);
+
+  fireEvent.press(picker.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText(en.common.discard.title)).toBeOnTheScreen();
 });

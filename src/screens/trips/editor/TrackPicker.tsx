@@ -1,10 +1,11 @@
 import Upload from 'lucide-react-native/icons/upload';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedList } from '../../../api/usePagedList';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
+import { ConfirmProvider } from '../../../components/ConfirmDialog';
 import { ModalScreen } from '../../../components/ModalScreen';
 import { PagedList } from '../../../components/PagedList';
 import { SearchField } from '../../../components/SearchField';
@@ -13,6 +14,7 @@ import { Stack } from '../../../components/Stack';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { ToastProvider } from '../../../components/Toast';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
+import { useDiscardConfirmation } from '../../../navigation/useDiscardGuard';
 import { TrackRow } from '../../tracks/TrackRow';
 import { TrackUploadForm } from '../../tracks/upload/TrackUploadForm';
 import type { TripForm } from './TripForm';
@@ -29,18 +31,25 @@ interface TrackPickerProps {
 export function TrackPicker({ trip, onSelect, onClose }: TrackPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isUploading, setIsUploading] = useState(false);
+  const uploadStepRef = useRef<UploadStepHandle>(null);
+
+  async function closeUploadStep(): Promise<void> {
+    if (await uploadStepRef.current?.confirmClosing()) {
+      setIsUploading(false);
+    }
+  }
+
   return (
     <ModalScreen
       title={t(isUploading ? 'tracks.upload.title' : 'tripPlan.track.title')}
-      onClose={isUploading ? () => setIsUploading(false) : onClose}
+      onClose={isUploading ? closeUploadStep : onClose}
     >
-      {/* A modal covers the app's own toasts. */}
+      {/* A modal covers the app's own toasts, and iOS shows no dialog from outside it. */}
       <ToastProvider>
         {isUploading ? (
-          <TrackUploadForm
-            defaultValues={{ regionId: trip.regionId, vehicleTypes: trip.vehicleTypes }}
-            onUploaded={track => onSelect(track.id)}
-          />
+          <ConfirmProvider>
+            <UploadStep ref={uploadStepRef} trip={trip} onSelect={onSelect} />
+          </ConfirmProvider>
         ) : (
           <>
             <TrackChoices onSelect={onSelect} />
@@ -56,6 +65,27 @@ export function TrackPicker({ trip, onSelect, onClose }: TrackPickerProps): Reac
         )}
       </ToastProvider>
     </ModalScreen>
+  );
+}
+
+interface UploadStepHandle {
+  confirmClosing: () => Promise<boolean>;
+}
+
+interface UploadStepProps extends Pick<TrackPickerProps, 'trip' | 'onSelect'> {
+  ref: Ref<UploadStepHandle>;
+}
+
+function UploadStep({ ref, trip, onSelect }: UploadStepProps): ReactElement {
+  const confirmDiscard = useDiscardConfirmation();
+  const [isDirty, setIsDirty] = useState(false);
+  useImperativeHandle(ref, () => ({ confirmClosing: async () => !isDirty || confirmDiscard() }));
+  return (
+    <TrackUploadForm
+      defaultValues={{ regionId: trip.regionId, vehicleTypes: trip.vehicleTypes }}
+      onDirtyChange={setIsDirty}
+      onUploaded={track => onSelect(track.id)}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import Route from 'lucide-react-native/icons/route';
 
 import { useGetTrackQuery } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { Field } from '../../../components/forms/Field';
 import { SelectField } from '../../../components/forms/SelectField';
 import { IconButton } from '../../../components/IconButton';
@@ -48,6 +49,14 @@ export function TripTrackField({ form }: { form: UseFormReturn<TripForm> }): Rea
           valueText={field.value ? t('tripPlan.track.attached') : ''}
           hint={t('tripPlan.track.hint')}
           onPress={() => setIsPicking(true)}
+        />
+      )}
+      {field.value !== null && !track && (
+        <Button
+          variant="text"
+          isSmall
+          label={t('tripPlan.track.remove')}
+          onPress={() => changeTrack(null)}
         />
       )}
       {isPicking && (
