@@ -4,7 +4,7 @@ import { WEB_URL } from './environment';
 
 export { expect };
 
-export function createStorageState(rider) {
+function createStorageState(rider) {
   const localStorage = [
     { name: 'koleya.tokens', value: JSON.stringify(rider.tokens) },
     { name: 'persist:session', value: JSON.stringify({ user: JSON.stringify(rider.user) }) },

@@ -33,7 +33,7 @@ export function createPhone() {
   return `+7916${randomInt(1_000_000, 10_000_000)}`;
 }
 
-export async function getRegionId(name) {
+async function getRegionId(name) {
   const { items } = await anonymousClient.get('/regions');
   return items.find(region => region.name === name).id;
 }

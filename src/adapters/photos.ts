@@ -24,7 +24,7 @@ export interface CropOptions {
 }
 
 /** An image that the user chose, in any format. */
-export interface PickedImage {
+interface PickedImage {
   /** Opens the crop frame. Resolves null when the user cancels. Call it exactly once. */
   crop(options: CropOptions): Promise<LocalPhoto | null>;
 }

@@ -45,7 +45,7 @@ function keepFirstPage({ endpointName, data }: CacheEntry): unknown {
 }
 
 /** Selects the most recent responses that fit the size limit. */
-export function selectPersistedEntries(entries: CacheEntries): CacheEntries {
+function selectPersistedEntries(entries: CacheEntries): CacheEntries {
   const candidates = Object.entries(entries)
     .filter(([, entry]) => isPersistable(entry))
     .sort(([, first], [, second]) => getPriority(second) - getPriority(first));

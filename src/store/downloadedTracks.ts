@@ -73,7 +73,7 @@ export function fetchTrackGpx(track: TrackDetail): AppThunk<Promise<string>> {
 }
 
 /** Fetches `track.fileUrl` and keeps the track for offline use. Resolves to the GPX text. */
-export function downloadTrack(track: TrackDetail): AppThunk<Promise<string>> {
+function downloadTrack(track: TrackDetail): AppThunk<Promise<string>> {
   return async (dispatch, getState, { adapters: { files } }) => {
     const userId = getState().session.user?.id;
     const gpx = await dispatch(fetchTrackGpx(track));

@@ -14,7 +14,7 @@ import type { AppConfig } from '../config';
 import { createRootReducer, type RootState } from './reducers';
 import { sessionExpired } from './session';
 
-export interface ThunkDependencies {
+interface ThunkDependencies {
   apiClient: ApiClient;
   adapters: Adapters;
   config: AppConfig;

@@ -19,7 +19,7 @@ import { Photo } from './Photo';
 import { usePhotoPicker } from './usePhotoPicker';
 import { usePhotoUploads } from './usePhotoUploads';
 
-export const MAXIMUM_PHOTO_COUNT = 10;
+const MAXIMUM_PHOTO_COUNT = 10;
 const TILE_SIZE = 102;
 
 interface PhotosFieldProps extends FieldProps {

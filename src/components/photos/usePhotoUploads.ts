@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { uploadPhoto } from '../../store/uploads';
 import { useToast } from '../Toast';
 
-export interface PendingUpload {
+interface PendingUpload {
   photo: LocalPhoto;
   progress: number;
   hasFailed: boolean;

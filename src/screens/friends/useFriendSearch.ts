@@ -7,7 +7,7 @@ import { useConfirm } from '../../components/ConfirmDialog';
 import { useToast } from '../../components/Toast';
 import { createPhoneBatches } from './phoneBatches';
 
-export type SearchSource = 'phone' | 'contacts';
+type SearchSource = 'phone' | 'contacts';
 
 export interface SearchResult {
   source: SearchSource;

@@ -31,7 +31,7 @@ export interface MessageOutboxState {
   items: QueuedMessage[];
 }
 
-export function isTransientFailure({ code }: ApiError): boolean {
+function isTransientFailure({ code }: ApiError): boolean {
   return TRANSIENT_ERROR_CODES.includes(code);
 }
 
