@@ -1,11 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Row } from './Stack';
+import { MAXIMUM_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
+
+// An action that leaves less than this moves below the text, so that words do not break.
+const MINIMUM_CONTENT_WIDTH = 140;
 
 export interface ListRowProps {
   title: string;
@@ -31,6 +35,8 @@ export function ListRow({
   children,
   onPress,
 }: ListRowProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
+  const contentStyle = [styles.content, { minWidth: MINIMUM_CONTENT_WIDTH * fontScale }];
   const hasChevron = onPress && !action && trailing === undefined;
   const content = (
     <>
@@ -52,13 +58,13 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {action}
+      {action && <Row style={styles.action}>{action}</Row>}
     </View>
   );
 }
@@ -66,8 +72,9 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
   content: {
@@ -78,5 +85,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  action: { marginLeft: 'auto', paddingVertical: 6 },
   texts: { flex: 1, gap: 3 },
 });

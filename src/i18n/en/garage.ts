@@ -42,7 +42,7 @@ export const garage = {
     editTitle: 'Edit vehicle',
     chooseModel: 'Choose the model',
     search: 'Search make or model',
-    noModels: 'Check the spelling, or add it as "Other model".',
+    noModels: 'Check the spelling, or add it as “Other model”.',
     otherModel: 'Other model',
     otherModelHint: 'Type the name yourself',
     model: 'Model',

@@ -20,7 +20,7 @@ export const garage = {
   },
   due: {
     ahead: 'через {{distance}}',
-    overdue: 'перекат {{distance}}',
+    overdue: 'просрочено на {{distance}}',
     now: 'уже пора',
     at: 'на {{reading}}',
     noRecord: 'Нет записей',
@@ -41,7 +41,7 @@ export const garage = {
   },
   editor: {
     newTitle: 'Новая техника',
-    editTitle: 'Изменить данные',
+    editTitle: 'Данные техники',
     chooseModel: 'Выберите модель',
     search: 'Марка или модель',
     noModels: 'Проверьте написание или выберите «Другая модель».',

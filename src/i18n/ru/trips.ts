@@ -277,7 +277,7 @@ export const trips = {
     lodgingPlaceholder: 'Палатки, база или без ночёвки',
     description: 'Описание',
     publish: 'Опубликовать',
-    saveDraft: 'В черновики',
+    saveDraft: 'Черновик',
     autosaved: 'Сохранено на устройстве',
     changesNotify: 'О важном сообщим участникам',
     visibility: 'Кто видит поездку',

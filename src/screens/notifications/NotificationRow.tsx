@@ -81,7 +81,7 @@ export const NotificationRow = memo(function NotificationRow({
   return (
     <ListRow
       title={getNotificationText(notification)}
-      titleLines={4}
+      titleLines={0}
       leading={
         actor && !isWarning ? (
           <Avatar user={actor} />

@@ -31,7 +31,9 @@ export function MoreTile({
         <CountBadge count={badgeCount} />
       </Row>
       <Stack gap="xs">
-        <Text variant="section">{title}</Text>
+        <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
         <Text variant="metadata">{subtitle}</Text>
       </Stack>
     </Card>
