@@ -6,7 +6,7 @@ from koleya.auth.models import PhoneVerification
 from koleya.chats.membership import delete_chat
 from koleya.chats.messages import delete_user_messages
 from koleya.chats.models import Chat
-from koleya.clubs.account_deletion import remove_user_from_clubs
+from koleya.clubs.account_deletion import lock_user_clubs, remove_user_from_clubs
 from koleya.core.realtime import disconnect_user
 from koleya.core.resources import Session
 from koleya.media.service import clear_media_references, delete_user_media
@@ -17,7 +17,7 @@ from koleya.places.service import delete_proposed_places
 from koleya.stories.models import Story
 from koleya.stories.service import delete_story
 from koleya.tracks.service import delete_unapproved_tracks
-from koleya.trips.cleanup import cancel_club_trips, remove_user_from_trips
+from koleya.trips.cleanup import cancel_club_trips, lock_user_trips, remove_user_from_trips
 from koleya.users.models import User
 
 
@@ -51,11 +51,13 @@ async def delete_user_stories(session: Session, user_id: UUID) -> None:
 
 async def delete_account(session: Session, user_id: UUID) -> None:
     """Erase the user. Foreign keys delete or anonymize the rows that need no step here."""
+    # Other writes lock a club, then a trip, and then refer to users, so this takes the same order.
+    await lock_user_clubs(session, user_id)
+    await lock_user_trips(session, user_id)
     # The lock blocks every insert that refers to the user, so no row escapes the steps below.
     user = await session.get(User, user_id, with_for_update=True)
     if user is None:
         return
-    # Clubs are locked before trips, as everywhere else.
     await remove_user_from_clubs(session, user_id, detach_trips=cancel_club_trips)
     await remove_user_from_trips(session, user_id)
     await delete_unapproved_tracks(session, user_id)

@@ -1,4 +1,4 @@
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Sequence
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -25,6 +25,13 @@ async def find_successor(session: Session, club: Club) -> Membership | None:
     )
 
 
+async def lock_user_clubs(session: Session, user_id: UUID) -> Sequence[UUID]:
+    """Lock in id order, so that two deletions cannot deadlock. Return the ids."""
+    club_ids = select(Membership.club_id).where(Membership.user_id == user_id)
+    statement = select(Club.id).where(Club.id.in_(club_ids)).order_by(Club.id)
+    return (await session.scalars(statement.with_for_update(key_share=True))).all()
+
+
 async def remove_user_from_clubs(
     session: Session, user_id: UUID, *, detach_trips: DetachTrips
 ) -> None:
@@ -40,11 +47,7 @@ async def remove_user_from_clubs(
     await session.execute(
         update(Club).where(Club.photo_url.in_(uploaded_urls)).values(photo_url=None)
     )
-    # A fixed lock order prevents a deadlock between two deletions.
-    club_ids = await session.scalars(
-        select(Membership.club_id).where(Membership.user_id == user_id).order_by(Membership.club_id)
-    )
-    for club_id in club_ids.all():
+    for club_id in await lock_user_clubs(session, user_id):
         club = await roster.lock_club(session, club_id)
         membership = await roster.find_membership(session, club, user_id)
         if membership is None:

@@ -30,8 +30,8 @@ def is_transient(error: SQLAlchemyError) -> bool:
     if error.connection_invalidated:
         # A COMMIT has no `statement`. It may have been applied, so repeating it could double it.
         return error.statement is not None
-    # An account's deletion locks the user first, while other writes lock a trip, club or chat
-    # and then refer to users, so no lock order suits both. The next attempt sees the deletion.
+    # Both come from a concurrent deletion, mostly of an account, whose rows span every table.
+    # The next attempt runs after it and gives the usual refusal, if any.
     return isinstance(error.orig, DeadlockDetected | ForeignKeyViolation)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, or_, select
+from sqlalchemy import ColumnElement, and_, delete, or_, select, union
 
 from koleya.core.resources import Session
 from koleya.media.service import clear_media_references
@@ -53,6 +53,15 @@ async def cancel_club_trips(session: Session, club_id: UUID) -> None:
         await mark_cancelled(session, trip)
     for trip in await session.scalars(select(Trip).where(Trip.club_id == club_id)):
         await withdraw_outsider_notifications(session, trip)
+
+
+async def lock_user_trips(session: Session, user_id: UUID) -> None:
+    trip_ids = union(
+        select(Trip.id).where(Trip.guide_id == user_id),
+        select(Participation.trip_id).where(Participation.user_id == user_id),
+        select(WaitlistEntry.trip_id).where(WaitlistEntry.user_id == user_id),
+    )
+    await lock_trips(session, Trip.id.in_(trip_ids))
 
 
 async def remove_user_from_trips(session: Session, user_id: UUID) -> None:

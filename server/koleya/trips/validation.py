@@ -45,6 +45,8 @@ async def validate_club(session: Session, guide_id: UUID, club_id: UUID | None) 
     if club_id is None:
         raise InvalidFieldError("clubId", "missing", "visibility club requires clubId")
     statement = select(Club.id).where(Club.id == club_id, is_club_admin(Club.id))
+    # The lock makes a concurrent deletion of the club wait, so that it cancels this trip too.
+    statement = statement.with_for_update(read=True, of=Club)
     if await session.scalar(statement, {"viewer_id": guide_id}) is None:
         raise InvalidFieldError(
             "clubId", "not_admin", f"The viewer is not an admin of club {club_id}"
