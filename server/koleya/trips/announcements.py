@@ -3,16 +3,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from koleya.chats.membership import SystemEvent, post_system_message
 from koleya.clubs.service import list_member_ids
+from koleya.core.database import fetch_values
 from koleya.core.resources import Session
 from koleya.notifications.models import NotificationKind
 from koleya.notifications.service import delete_notifications, notify_users
 from koleya.trips.models import Trip, TripVisibility
 from koleya.trips.queries import find_permissions, list_participant_ids
 from koleya.users.models import Follow
+
+SELECT_FOLLOWER_IDS = select(Follow.follower_id).where(Follow.followed_id == bindparam("guide_id"))
 
 ANNOUNCED_FIELDS = {
     SystemEvent.DATES_CHANGED: {"start_date", "end_date"},
@@ -52,8 +55,8 @@ async def notify_guide(
 async def announce_trip(session: Session, trip: Trip) -> None:
     """Tell the followers of an open trip's guide, or the members of a club trip's club."""
     if trip.visibility == TripVisibility.OPEN:
-        followers = select(Follow.follower_id).where(Follow.followed_id == trip.guide_id)
-        user_ids, kind = set(await session.scalars(followers)), NotificationKind.TRIP_PUBLISHED
+        user_ids = set(await fetch_values(session, SELECT_FOLLOWER_IDS, guide_id=trip.guide_id))
+        kind = NotificationKind.TRIP_PUBLISHED
     elif trip.club_id is not None:
         user_ids = set(await list_member_ids(session, trip.club_id))
         kind = NotificationKind.CLUB_TRIP

@@ -14,6 +14,7 @@ from koleya.core.database import (
     build_json_object,
     fetch_row,
     fetch_rows,
+    fetch_values,
     inline_enum,
 )
 from koleya.core.errors import ForbiddenError, NotFoundError
@@ -127,6 +128,13 @@ SELECT_PARTICIPANTS = (
     .where(Participation.trip_id == TRIP_ID)
     .order_by(Participation.joined_at)
 )
+SELECT_PARTICIPANT_IDS = select(Participation.user_id).where(Participation.trip_id == TRIP_ID)
+LOCK_TRIP = (
+    select(Trip)
+    .where(Trip.id == TRIP_ID)
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 async def find_permissions(session: Session, user_id: UUID, trip_id: UUID) -> Row | None:
@@ -154,14 +162,13 @@ async def get_trip_detail(session: Session, viewer_id: UUID, trip_id: UUID) -> R
 
 
 async def list_participant_ids(session: Session, trip_id: UUID) -> list[UUID]:
-    statement = select(Participation.user_id).where(Participation.trip_id == trip_id)
-    return list(await session.scalars(statement))
+    return await fetch_values(session, SELECT_PARTICIPANT_IDS, trip_id=trip_id)
 
 
 async def lock_trip(session: Session, trip_id: UUID) -> Trip:
     """Lock the trip, and with it its roster, waitlist and reviews, until the transaction ends."""
     await session.flush()
-    trip = await session.get(Trip, trip_id, with_for_update=True, populate_existing=True)
+    trip = await session.scalar(LOCK_TRIP, {"trip_id": trip_id})
     if trip is None:
         raise NotFoundError("Trip")
     return trip

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, delete, select
 
 from koleya.chats.membership import add_chat_member, remove_chat_member
+from koleya.core.database import fetch_values
 from koleya.core.resources import Session
 from koleya.garage.models import Vehicle
 from koleya.notifications.models import NotificationKind
@@ -14,7 +15,18 @@ from koleya.trips.announcements import (
     withdraw_notifications_if_hidden,
 )
 from koleya.trips.models import Participation, Trip, TripUserLink, WaitlistEntry
-from koleya.trips.queries import find_permissions
+from koleya.trips.queries import TRIP_ID, find_permissions
+
+SELECT_FITTING_VEHICLE_IDS = select(Vehicle.id).where(
+    Vehicle.owner_id == bindparam("owner_id"),
+    Vehicle.deleted_at.is_(None),
+    Vehicle.type == any_(bindparam("types", type_=ARRAY(Text))),
+)
+SELECT_WAITLISTED_IDS = (
+    select(WaitlistEntry.user_id)
+    .where(WaitlistEntry.trip_id == TRIP_ID)
+    .order_by(WaitlistEntry.sequence_number)
+)
 
 
 async def delete_link(
@@ -24,12 +36,9 @@ async def delete_link(
 
 
 async def find_only_fitting_vehicle_id(session: Session, trip: Trip, user_id: UUID) -> UUID | None:
-    statement = select(Vehicle.id).where(
-        Vehicle.owner_id == user_id,
-        Vehicle.deleted_at.is_(None),
-        Vehicle.type.in_(trip.vehicle_types),
+    vehicle_ids = await fetch_values(
+        session, SELECT_FITTING_VEHICLE_IDS, owner_id=user_id, types=trip.vehicle_types
     )
-    vehicle_ids = (await session.scalars(statement.limit(2))).all()
     return vehicle_ids[0] if len(vehicle_ids) == 1 else None
 
 
@@ -52,8 +61,7 @@ async def free_seat(session: Session, trip: Trip, user_id: UUID) -> None:
 
 
 async def list_waitlisted_ids(session: Session, trip_id: UUID) -> list[UUID]:
-    statement = select(WaitlistEntry.user_id).where(WaitlistEntry.trip_id == trip_id)
-    return list(await session.scalars(statement.order_by(WaitlistEntry.sequence_number)))
+    return await fetch_values(session, SELECT_WAITLISTED_IDS, trip_id=trip_id)
 
 
 async def fill_seats_from_waitlist(session: Session, trip: Trip) -> None:
