@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { radius, shadows, spacing } from '../theme/tokens';
 import { BackButton } from './AppBar';
 import { Row } from './Stack';
 
@@ -11,7 +12,6 @@ const MEDIA_MARGIN = spacing.md;
 interface DetailHeroProps {
   /** A cover, photos or a map that fills the hero. */
   children: ReactNode;
-  onBack: () => void;
   /** Icon buttons at the top right. */
   actions?: ReactNode;
   /** Tags at the bottom left. */
@@ -22,7 +22,6 @@ interface DetailHeroProps {
 /** The media at the top of a detail screen. It is wider than the gutter of its parent. */
 export function DetailHero({
   children,
-  onBack,
   actions,
   tags,
   height = 180,
@@ -31,11 +30,19 @@ export function DetailHero({
   return (
     <View style={[styles.hero, { height }]}>
       {children}
-      <View style={styles.back}>
-        <BackButton onPress={onBack} />
-      </View>
       <Row style={styles.actions}>{actions}</Row>
       <Row style={styles.tags}>{tags}</Row>
+    </View>
+  );
+}
+
+/** Lies over the hero and stays in position while the screen scrolls. A child of `Screen`. */
+export function HeroBackButton({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const { top, left } = useSafeAreaInsets();
+  return (
+    <View style={[styles.back, { top: top + spacing.sm, left: left + MEDIA_MARGIN }]}>
+      <BackButton onPress={onPress} />
     </View>
   );
 }
@@ -48,7 +55,13 @@ const useStyles = createStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceInset,
   },
-  back: { position: 'absolute', top: spacing.md, left: spacing.md },
+  back: {
+    position: 'absolute',
+    zIndex: 1,
+    margin: spacing.md,
+    borderRadius: radius.pill,
+    boxShadow: shadows.high,
+  },
   actions: { position: 'absolute', top: spacing.md, right: spacing.md },
   tags: { position: 'absolute', bottom: spacing.lg, left: spacing.lg },
 }));

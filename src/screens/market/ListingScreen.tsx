@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { type ListingDetail, useGetListingQuery } from '../../api/generated';
 import { RowGroup } from '../../components/Card';
 import { ContentMenu } from '../../components/ContentMenu';
-import { DetailHero } from '../../components/DetailHero';
+import { DetailHero, HeroBackButton } from '../../components/DetailHero';
 import { IconButton } from '../../components/IconButton';
 import { OfflineNotice } from '../../components/Notice';
 import { PhotoPager } from '../../components/photos/PhotoPager';
@@ -35,6 +35,7 @@ export function ListingScreen({ route }: StaticScreenProps<{ listingId: string }
     <QueryScreen query={query} title={t('market.listing')} onBack={navigation.goBack}>
       {listing => (
         <>
+          <HeroBackButton onPress={navigation.goBack} />
           <ScrollBody onRefresh={query.refetch}>
             <ListingHero listing={listing} />
             <OfflineNotice />
@@ -80,7 +81,6 @@ function ListingHero({ listing }: { listing: ListingDetail }): ReactElement {
   return (
     <DetailHero
       height={hasPhotos ? PHOTO_HEIGHT : undefined}
-      onBack={navigation.goBack}
       tags={listing.status === 'sold' && <Tag tone="overlayDark" label={t('market.sold')} />}
       actions={
         <>

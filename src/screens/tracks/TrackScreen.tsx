@@ -11,7 +11,7 @@ import { useRegions } from '../../api/useRegions';
 import { ApprovalNotice } from '../../components/Approval';
 import { BottomBar } from '../../components/BottomBar';
 import { Card } from '../../components/Card';
-import { DetailHero } from '../../components/DetailHero';
+import { DetailHero, HeroBackButton } from '../../components/DetailHero';
 import { IconButton } from '../../components/IconButton';
 import { OfflineNotice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -68,10 +68,10 @@ function TrackDetails({ track, isDownloaded, onRefresh }: TrackDetailsProps): Re
   const downloads = t('tracks.downloads', { count: track.downloadCount });
   return (
     <>
+      <HeroBackButton onPress={navigation.goBack} />
       <ScrollBody onRefresh={onRefresh}>
         <DetailHero
           height={Math.round(height * MAP_HEIGHT_FRACTION)}
-          onBack={navigation.goBack}
           actions={
             <>
               <IconButton

@@ -29,7 +29,6 @@ export function ClubHeader({ club, actions }: ClubHeaderProps): ReactElement {
     <>
       <DetailHero
         height={150}
-        onBack={navigation.goBack}
         actions={actions}
         tags={<Tag tone="overlayLight" icon={MapPin} label={getRegionName(club.regionId)} />}
       >

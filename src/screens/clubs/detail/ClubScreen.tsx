@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type ClubDetail, useGetClubQuery } from '../../../api/generated';
 import { AppBar } from '../../../components/AppBar';
+import { HeroBackButton } from '../../../components/DetailHero';
 import { IconButton } from '../../../components/IconButton';
 import { OfflineNotice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -100,6 +101,7 @@ function ClubContent({ club, refetchClub }: ClubContentProps): ReactElement {
 
   return (
     <>
+      {!(club.role && section === 'chat') && <HeroBackButton onPress={navigation.goBack} />}
       {renderSection()}
       <ClubActionBar club={club} section={section} />
       <ClubMenu club={club} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -28,12 +27,11 @@ import { PlaceMenu } from './PlaceMenu';
 /** Everything above the reviews. A place with no photo shows its map instead. */
 export function PlaceOverview({ place }: { place: PlaceDetail }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const toast = useToast();
   const { externalLinks, MapView } = useAdapters();
   return (
     <>
-      <DetailHero height={220} onBack={navigation.goBack} actions={<PlaceMenu place={place} />}>
+      <DetailHero height={220} actions={<PlaceMenu place={place} />}>
         {place.photoUrls.length > 0 ? (
           <PhotoPager urls={place.photoUrls} />
         ) : (

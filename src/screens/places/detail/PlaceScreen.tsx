@@ -9,6 +9,7 @@ import { useGetPlaceQuery } from '../../../api/generated';
 import { usePagedList } from '../../../api/usePagedList';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
+import { HeroBackButton } from '../../../components/DetailHero';
 import { PagedList } from '../../../components/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -36,6 +37,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): 
         };
         return (
           <>
+            <HeroBackButton onPress={navigation.goBack} />
             <PagedList
               list={addRefetch(reviews, query.refetch)}
               layout="rows"

@@ -38,7 +38,6 @@ export function TripHero({ trip }: { trip: TripDetail }): ReactElement {
   return (
     <>
       <DetailHero
-        onBack={navigation.goBack}
         tags={<VisibilityBadge visibility={trip.visibility} isOnCover />}
         actions={
           <>

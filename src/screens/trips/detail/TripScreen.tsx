@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type TripDetail, useGetTripQuery } from '../../../api/generated';
 import { useRegions } from '../../../api/useRegions';
 import { BottomBar } from '../../../components/BottomBar';
+import { HeroBackButton } from '../../../components/DetailHero';
 import { FormBody } from '../../../components/forms/FormBody';
 import { OfflineNotice } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -51,6 +52,7 @@ export function TripScreen({
           </FormBody>
         ) : (
           <>
+            <HeroBackButton onPress={navigation.goBack} />
             <ScrollBody onRefresh={query.refetch}>
               <TripSections trip={trip} />
             </ScrollBody>
