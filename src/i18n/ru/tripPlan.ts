@@ -31,9 +31,9 @@ export const tripPlan = {
     added: '{{name}}: теперь {{reading}}',
     postStory: 'Добавить историю',
     storyHint: 'Покажите, как это было',
-    accept: { odometer: 'Добавить', story: 'Выложить' },
+    accept: { odometer: 'Добавить', story: 'Добавить' },
     skip: 'Не надо',
-    decline: { odometer: 'Не надо добавлять пробег', story: 'Не надо выкладывать историю' },
+    decline: { odometer: 'Не надо добавлять пробег', story: 'Не надо добавлять историю' },
   },
   saved: {
     complete: 'Сохранено офлайн · {{time}}',

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type TripDetail, useSetTripVehicleMutation } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { Checkbox } from '../../../components/Checkbox';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -28,6 +29,11 @@ export function MySeat({ trip }: { trip: TripDetail }): ReactElement {
   const [setVehicle, { isLoading }] = useSetTripVehicleMutation();
   const [isChoosing, setIsChoosing] = useState(false);
   const { myVehicle } = trip;
+
+  function openVehicleEditor(): void {
+    setIsChoosing(false);
+    navigation.navigate('NewVehicle');
+  }
 
   function renderChoice(vehicleId: string | null, label: string): ReactElement {
     function chooseVehicle(): void {
@@ -72,7 +78,10 @@ export function MySeat({ trip }: { trip: TripDetail }): ReactElement {
         onClose={() => setIsChoosing(false)}
       >
         {vehicles.length === 0 ? (
-          <Text color="textSecondary">{t('trips.seat.emptyGarage')}</Text>
+          <>
+            <Text color="textSecondary">{t('trips.seat.emptyGarage')}</Text>
+            <Button label={t('garage.empty.action')} onPress={openVehicleEditor} />
+          </>
         ) : (
           <RowGroup>
             {vehicles.map(({ id, name, type }) =>

@@ -24,7 +24,7 @@ export function TripActionBar({ trip }: { trip: TripDetail }): ReactElement {
   const { t } = useTranslation();
   const action = useMainAction(trip);
   return (
-    <Row isSpread>
+    <Row isWrapping>
       <View style={styles.price}>
         <Text variant="cardTitle">{getPriceText(t, trip.price)}</Text>
         <Text variant="metadata">
@@ -62,9 +62,14 @@ function useMainAction(trip: TripDetail): ButtonProps | undefined {
     label: string,
     join: typeof joinTrip | typeof joinWaitlist,
   ): ButtonProps {
-    const onPress = (): unknown =>
-      sendRequest(join({ id, joinRequest: {} }).unwrap().then(storeTrip));
-    return { label, isLoading, onPress };
+    async function joinAndConfirm(): Promise<void> {
+      const joinedTrip = await join({ id, joinRequest: {} }).unwrap();
+      storeTrip(joinedTrip);
+      if (joinedTrip.isJoined) {
+        toast.showMessage(t('trips.card.joined'));
+      }
+    }
+    return { label, isLoading, onPress: () => sendRequest(joinAndConfirm()) };
   }
 
   function createLeaveAction(
@@ -112,4 +117,8 @@ function useMainAction(trip: TripDetail): ButtonProps | undefined {
   }
 }
 
-const styles = StyleSheet.create({ price: { flexShrink: 1 }, action: { minWidth: 140 } });
+// The price takes the spare width. A button that wraps below a long price fills its own line.
+const styles = StyleSheet.create({
+  price: { flexGrow: 100, flexShrink: 1 },
+  action: { flexGrow: 1, minWidth: 140 },
+});

@@ -20,12 +20,13 @@ export function TripContacts({ trip }: { trip: TripDetail }): ReactElement {
   const navigation = useNavigation();
   const openDirectChat = useOpenDirectChat();
   const { guide } = trip;
+  const draft = t('trips.card.messageDraft', { title: trip.title });
   const messageButton = guide && !trip.isGuide && (
     <IconButton
       icon={MessageCircle}
       variant="secondary"
       label={t('trips.card.messageGuide')}
-      onPress={() => openDirectChat(guide.id)}
+      onPress={() => openDirectChat(guide.id, { draft })}
     />
   );
   return (

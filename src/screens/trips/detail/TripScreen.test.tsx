@@ -17,6 +17,12 @@ test('one tap on Join takes a seat', async () => {
   expect(await screen.findByRole('button', { name: 'Leave' })).toBeOnTheScreen();
 });
 
+test('Join confirms the seat', async () => {
+  await openTrip(buildTrip({ isJoined: true }));
+  await press('Join');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/You're going/);
+});
+
 test('Join says Full when the last seat was taken meanwhile', async () => {
   await openTrip(refuseWith(409, 'trip_full'));
   await press('Join');
@@ -35,6 +41,13 @@ function showTrip(overrides, routes = {}, query = '') {
 }
 
 const AS_GUIDE = { isGuide: true, canEdit: true, canJoin: false };
+
+test('a rider with an empty garage adds a vehicle from their seat', async () => {
+  await showTrip({ isJoined: true, canJoin: false, canLeave: true });
+  await press(/Choose a vehicle/);
+  await press('Add a vehicle');
+  expect(await screen.findByText('Choose the model')).toBeOnTheScreen();
+});
 
 test('an invite link sends its token and shows By link', async () => {
   const { server } = await showTrip({ visibility: 'link' }, {}, '?inviteToken=secret');
