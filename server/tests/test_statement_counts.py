@@ -44,7 +44,7 @@ async def fetch_page(anyio_backend):
 
     async def fetch_page(name, limit):
         request = CASES[name].build_request(sample)
-        request["url"] = httpx2.URL(request["url"]).copy_add_param("limit", limit)
+        request["url"] = httpx2.URL(request["url"]).copy_set_param("limit", limit)
         statements.clear()
         response = (await client.request(**request)).raise_for_status()
         return len(response.json()["items"]), len(statements)

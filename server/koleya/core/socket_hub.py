@@ -1,14 +1,14 @@
 import asyncio
 import json
 import logging
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import Mapping
 from typing import Any
 from urllib.parse import urlsplit
+from uuid import uuid4
 
 from redis import RedisError
 from redis.asyncio import Redis
 from socketio import AsyncServer
-from socketio.async_pubsub_manager import AsyncPubSubManager
 
 from koleya.core.rate_limits import REDIS_TIMEOUT_SECONDS
 from koleya.core.settings import Settings
@@ -29,46 +29,22 @@ def is_origin_allowed(public_url: str, origin: str | None, environ: Mapping[str,
     return origin == public_url or (origin_host is not None and origin_host == request_host)
 
 
-class RedisEventManager(AsyncPubSubManager):  # type: ignore[misc]
-    """Publishes events to Redis, and delivers those that `SocketHub` receives.
-
-    python-socketio's Redis manager has its own subscription, which returns up to a minute after
-    an outage. Clients that had already reconnected and caught up would miss that minute's events.
-    """
-
-    def __init__(self, redis: Redis, channel: str) -> None:
-        super().__init__(channel)
-        self._redis = redis
-        self._received_events: asyncio.Queue[str] = asyncio.Queue()
-
-    def receive_event(self, event_json: str) -> None:
-        # Nothing reads the queue before the first socket connects.
-        if self.get_namespaces():
-            self._received_events.put_nowait(event_json)
-
-    async def _listen(self) -> AsyncIterator[str]:
-        while True:
-            yield await self._received_events.get()
-
-    async def _publish(self, data: dict[str, Any]) -> None:
-        try:
-            await self._redis.publish(self.channel, json.dumps(data))
-        except RedisError:
-            logger.warning("Cannot publish to %s", self.channel)
-
-
 class SocketHub:
     """The Socket.IO server of one process, connected to the other processes through Redis.
 
-    Local sockets are served first, so they keep working while Redis is unavailable.
+    Local sockets are served directly, so they keep working while Redis is unavailable.
+
+    python-socketio's Redis manager is not used. It publishes only after it has served the local
+    sockets, which doubles the latency of a large chat. It also resubscribes up to a minute after an
+    outage, and clients that had already reconnected would miss that minute's events.
     """
 
     def __init__(self, settings: Settings) -> None:
         self._redis = Redis.from_url(settings.redis_client_url, decode_responses=True)
-        self._manager = RedisEventManager(self._redis, f"{settings.redis_key_prefix}socketio")
+        self._id = uuid4().hex
+        self._event_channel = f"{settings.redis_key_prefix}events"
         self.server = AsyncServer(
             async_mode="asgi",
-            client_manager=self._manager,
             # Long polling would need sticky routing between processes.
             transports=["websocket"],
             # Handles the events of one socket in the order in which they were sent.
@@ -78,14 +54,16 @@ class SocketHub:
                 settings.public_url, origin, environ
             ),
         )
-        # python-socketio disconnects across processes by sid only, so rooms need a channel.
         self._disconnect_channel = f"{settings.redis_key_prefix}disconnect"
 
     async def emit_event(self, event: str, payload: dict[str, Any], rooms: list[str]) -> None:
         # An empty list of rooms would broadcast to every socket.
         if rooms:
             async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
-                await self.server.emit(event, payload, to=rooms)
+                await asyncio.gather(
+                    self._publish_event(event, payload, rooms),
+                    self.server.emit(event, payload, to=rooms),
+                )
 
     async def disconnect_room(self, room: str) -> None:
         await self._disconnect_local_sockets(room)
@@ -97,15 +75,23 @@ class SocketHub:
         while True:
             try:
                 async with self._redis.pubsub() as subscription:
-                    await subscription.subscribe(self._manager.channel, self._disconnect_channel)
+                    await subscription.subscribe(self._event_channel, self._disconnect_channel)
                     async for message in subscription.listen():
                         await self._handle_message(message)
             except RedisError:
-                logger.warning("Cannot subscribe to %s", self._manager.channel)
+                logger.warning("Cannot subscribe to %s", self._event_channel)
                 await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
     async def close(self) -> None:
         await self._redis.aclose()
+
+    async def _publish_event(self, event: str, payload: dict[str, Any], rooms: list[str]) -> None:
+        # The prefix lets this process skip its own message without parsing it.
+        message = self._id + json.dumps([event, payload, rooms])
+        try:
+            await self._redis.publish(self._event_channel, message)
+        except RedisError:
+            logger.warning("Cannot publish to %s", self._event_channel)
 
     async def _handle_message(self, message: dict[str, Any]) -> None:
         if message["channel"] == self._disconnect_channel:
@@ -113,9 +99,10 @@ class SocketHub:
             # reconnects, which authenticates it again and makes it catch up.
             is_new_subscription = message["type"] == "subscribe"
             await self._disconnect_local_sockets(None if is_new_subscription else message["data"])
-        elif message["type"] == "message":
-            self._manager.receive_event(message["data"])
+        elif message["type"] == "message" and not message["data"].startswith(self._id):
+            event, payload, rooms = json.loads(message["data"][len(self._id) :])
+            await self.server.emit(event, payload, to=rooms)
 
     async def _disconnect_local_sockets(self, room: str | None) -> None:
-        for sid, _ in list(self._manager.get_participants("/", room)):
+        for sid, _ in list(self.server.manager.get_participants("/", room)):
             await self.server.disconnect(sid, ignore_queue=True)
