@@ -20,6 +20,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   use: {
     baseURL: WEB_URL,
     viewport: { width: 390, height: 844 },
