@@ -40,9 +40,13 @@ def create_search_patterns(query: str) -> list[str]:
     return [f"%{word}%" for word in escaped.split()]
 
 
-def match_search_query(column: QueryableAttribute[str], query: str) -> ColumnElement[bool]:
+def match_search_query(
+    column: QueryableAttribute[str], query: str, *, is_table_large: bool = False
+) -> ColumnElement[bool]:
     """Every word of `query` occurs in `column`. An empty query matches every row."""
     patterns = [literal(pattern) for pattern in create_search_patterns(query)]
+    if not is_table_large:
+        return and_(true(), *(column.like(pattern) for pattern in patterns))
     # A rare word needs the trigram index and a common one the list's own order. IS NULL is never
-    # true, but it makes a plan for unknown words look costly, so each search is planned anew.
+    # true, but it leaves a reusable plan only a costly full scan, so each search is planned anew.
     return and_(true(), *(pattern.is_(None) | column.like(pattern) for pattern in patterns))

@@ -80,9 +80,13 @@ class ListingFilters:
     def build_conditions(self) -> list[ColumnElement[bool]]:
         conditions = []
         if self.query:
-            conditions.append(match_search_query(Listing.search_text, self.query))
+            conditions.append(
+                match_search_query(Listing.search_text, self.query, is_table_large=True)
+            )
         if self.city:
-            conditions.append(match_search_query(Listing.city_search_text, self.city))
+            conditions.append(
+                match_search_query(Listing.city_search_text, self.city, is_table_large=True)
+            )
         if self.category is not None:
             conditions.append(Listing.category == self.category)
         if self.min_price is not None:
