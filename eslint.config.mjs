@@ -29,6 +29,45 @@ const intlMembersMissingInHermes = [
   'Segmenter',
 ];
 
+// The directories of src/, lowest first. A module imports from its own layer and lower ones only.
+const layers = [
+  ['adapters', 'api', 'i18n', 'lib', 'theme'],
+  ['store'],
+  ['components'],
+  ['screens'],
+  ['navigation'],
+];
+
+function createImportRule(extraPatterns) {
+  return [
+    'error',
+    {
+      paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map(name => ({
+        name,
+        allowTypeImports: true,
+        message: 'Import by subpath; Metro does not tree-shake the package root.',
+      })),
+      patterns: [
+        { group: ['**/dev/**'], message: 'Production code must not import dev/.' },
+        ...extraPatterns,
+      ],
+    },
+  ];
+}
+
+function createLayerConfig(directories, layerIndex) {
+  const higherModules = [...layers.slice(layerIndex + 1).flat(), 'App', 'web'];
+  const pattern = {
+    regex: `^(\\.\\./)+(${higherModules.join('|')})(/|$)`,
+    message: `${directories.join(', ')} must not import from a higher layer.`,
+  };
+  return {
+    files: directories.map(directory => `src/${directory}/**/*.{ts,tsx}`),
+    ignores: testFiles,
+    rules: { 'no-restricted-imports': createImportRule([pattern]) },
+  };
+}
+
 export default defineConfig(
   { ignores: ['android', 'ios', 'server', 'build', 'test-results', 'src/api/generated.ts'] },
   js.configs.recommended,
@@ -49,19 +88,10 @@ export default defineConfig(
     files: ['{src,web}/**/*.{ts,tsx}', 'index.js'],
     rules: {
       'no-restricted-globals': ['error', '__DEV__'],
-      'no-restricted-imports': [
-        'error',
-        {
-          paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map(name => ({
-            name,
-            allowTypeImports: true,
-            message: 'Import by subpath; Metro does not tree-shake the package root.',
-          })),
-          patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }],
-        },
-      ],
+      'no-restricted-imports': createImportRule([]),
     },
   },
+  ...layers.map(createLayerConfig),
   {
     // Jest and the browser have all of these, so no test would notice them.
     files: ['src/**/*.{ts,tsx}'],

@@ -44,6 +44,6 @@ export function createRootReducer(): Reducer<RootState> {
     savedTrips: persistSlice('savedTrips', savedTripsSlice.reducer, { blacklist: ['byId'] }),
     session: persistSlice('session', sessionSlice.reducer),
     settings: persistSlice('settings', settingsSlice.reducer),
-    unsentTrips: persistSlice('unsentTrips', unsentTripsSlice.reducer),
+    unsentTrips: persistOutbox('unsentTrips', unsentTripsSlice.reducer),
   });
 }

@@ -1,32 +1,39 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { TripForm } from '../screens/trips/editor/TripForm';
+import type { RootState } from './reducers';
 import { signedOut } from './session';
 
 interface UnsentTrip {
+  /** Identifies the editor: its user, and the club or trip that it was opened for. */
   id: string;
-  values: TripForm;
+  tripId: string;
+  /** The editor's form values. */
+  values: object;
 }
 
 export interface UnsentTripsState {
-  byKey: Record<string, UnsentTrip>;
+  items: UnsentTrip[];
 }
 
-const initialState: UnsentTripsState = { byKey: {} };
+const initialState: UnsentTripsState = { items: [] };
 
 /** The input of open editors, kept in case the system ends the app before it is sent. */
 export const unsentTripsSlice = createSlice({
   name: 'unsentTrips',
   initialState,
   reducers: {
-    unsentTripEdited(state, { payload }: PayloadAction<{ key: string; trip: UnsentTrip }>) {
-      state.byKey[payload.key] = payload.trip;
+    unsentTripEdited(state, { payload: trip }: PayloadAction<UnsentTrip>) {
+      state.items = [...state.items.filter(item => item.id !== trip.id), trip];
     },
-    unsentTripClosed(state, { payload: key }: PayloadAction<string>) {
-      delete state.byKey[key];
+    unsentTripClosed(state, { payload: id }: PayloadAction<string>) {
+      state.items = state.items.filter(item => item.id !== id);
     },
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
 export const { unsentTripEdited, unsentTripClosed } = unsentTripsSlice.actions;
+
+export function selectUnsentTrip(state: RootState, id: string): UnsentTrip | undefined {
+  return state.unsentTrips.items.find(item => item.id === id);
+}

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { FormBody } from '../../components/forms/FormBody';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 
 interface AccountFormProps<Values extends MeUpdate> {
   title: string;

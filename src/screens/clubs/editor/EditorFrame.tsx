@@ -6,7 +6,7 @@ import { AppBar } from '../../../components/AppBar';
 import { Button } from '../../../components/Button';
 import { FormBody } from '../../../components/forms/FormBody';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 
 export interface EditorProps<Values> {
   title: string;

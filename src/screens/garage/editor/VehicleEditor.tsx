@@ -14,8 +14,8 @@ import { FormTextField } from '../../../components/forms/TextField';
 import { ModalScreen } from '../../../components/ModalScreen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { VEHICLE_TYPES, vehicleIcons } from '../../../components/vehicleIcons';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { parseReading } from '../readingInput';
 import { ModelPicker } from './ModelPicker';
 import {

@@ -14,7 +14,7 @@ import { FormTextField } from '../../../components/forms/TextField';
 import { FormPhotosField } from '../../../components/photos/FormPhotosField';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { CategoryChips } from '../categories';
 import { type ListingFields, ListingForm, toListingFields } from './ListingForm';
 import { ServiceLogField } from './ServiceLogField';

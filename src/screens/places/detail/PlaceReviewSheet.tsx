@@ -10,7 +10,7 @@ import { FormTextField } from '../../../components/forms/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { StarInput } from '../../../components/Stars';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { PlaceReviewForm } from './PlaceReviewForm';
 
 interface PlaceReviewSheetProps {

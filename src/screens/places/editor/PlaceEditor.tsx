@@ -17,7 +17,7 @@ import { LocationField } from '../../../components/map/LocationField';
 import { Notice } from '../../../components/Notice';
 import { PhotosField } from '../../../components/photos/PhotosField';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { useCurrentUser } from '../../../store/hooks';
 import { categoryIcons, PLACE_CATEGORIES } from '../categories';
 import { type PlaceFields, PlaceForm, toPlaceFields } from './PlaceForm';

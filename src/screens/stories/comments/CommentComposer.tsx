@@ -12,8 +12,8 @@ import { IconButton } from '../../../components/IconButton';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { textLimits } from '../../../lib/validation';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useColors } from '../../../theme/theme';
 import { sizes } from '../../../theme/tokens';
 

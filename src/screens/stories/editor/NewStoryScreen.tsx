@@ -13,7 +13,7 @@ import { FormTextField } from '../../../components/forms/TextField';
 import { FormPhotosField } from '../../../components/photos/FormPhotosField';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { StoryForm } from './StoryForm';
 import { StoryTripField } from './StoryTripField';
 

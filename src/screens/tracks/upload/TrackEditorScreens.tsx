@@ -13,7 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { QueryScreen } from '../../../components/states/QueryScreen';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { TrackForm } from './TrackForm';
 import { TrackFormFields } from './TrackFormFields';
 import { TrackUploadForm } from './TrackUploadForm';

@@ -53,7 +53,7 @@ export function TripForecast({ tripId }: { tripId: string }): ReactElement {
   const toast = useToast();
   const { externalLinks } = useAdapters();
   const isOnline = useIsOnline();
-  const serverQuery = useGetTripForecastQuery({ id: tripId });
+  const serverQuery = useGetTripForecastQuery({ id: tripId }, { refetchOnReconnect: true });
   // A forecast without days means that the source failed, so the saved one is the last known.
   const hasDays = Boolean(serverQuery.currentData?.days.length);
   const query = hasDays ? serverQuery : { ...serverQuery, currentData: undefined };

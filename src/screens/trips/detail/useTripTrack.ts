@@ -9,7 +9,7 @@ export interface TripTrackState {
 }
 
 export function useTripTrack({ id, trackId }: TripDetail): TripTrackState {
-  const query = useGetTripTrackQuery({ id }, { skip: trackId === null });
+  const query = useGetTripTrackQuery({ id }, { skip: trackId === null, refetchOnReconnect: true });
   const { currentData, isFetching, refetch } = useSavedFallback(query, id, 'track');
   // The cache holds the previous track for a moment after the guide replaces it.
   return { track: currentData?.id === trackId ? currentData : undefined, isFetching, refetch };

@@ -86,14 +86,35 @@ test('a duplicate keeps everything but the dates', async () => {
   expect(await screen.findByText('Still needed: Starts')).toBeOnTheScreen();
 });
 
-test('the editor restores the input that was stored when the app ended', async () => {
+async function endAppWhileEditing(title) {
   await renderApp({ path: '/trips/new' });
-  await typeText('Title', 'Spring mud run');
-  const storedInput = await AsyncStorage.getItem('persist:unsentTrips');
+  await typeText('Title', title);
+  const storedRows = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
   screen.unmount();
   await advanceTime(100);
   // Unmounting closes the editor, which the end of a process does not.
-  await AsyncStorage.setItem('persist:unsentTrips', storedInput);
+  await AsyncStorage.setMany(storedRows);
+}
+
+test('the editor restores the input that was stored when the app ended', async () => {
+  await endAppWhileEditing('Spring mud run');
+  await renderApp({ path: '/trips/new' });
+  expect(await screen.findByDisplayValue('Spring mud run')).toBeOnTheScreen();
+});
+
+test('stored input survives a launch that cannot read it', async () => {
+  await endAppWhileEditing('Spring mud run');
+  const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
+  const readRow = AsyncStorage.getItem.bind(AsyncStorage);
+  const readSpy = jest
+    .spyOn(AsyncStorage, 'getItem')
+    .mockImplementation(key =>
+      key.includes('unsentTrips') ? Promise.reject(new Error('Read failed')) : readRow(key),
+    );
+  await renderApp();
+  screen.unmount();
+  readSpy.mockRestore();
+  warningSpy.mockRestore();
   await renderApp({ path: '/trips/new' });
   expect(await screen.findByDisplayValue('Spring mud run')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { FormBody } from '../../../components/forms/FormBody';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { toTripFields, type TripFields, TripForm } from './TripForm';
 import { TripFormFields } from './TripFormFields';
 

@@ -19,7 +19,10 @@ export function VisibilityFields({ form }: { form: UseFormReturn<TripForm> }): R
   const { control, setValue } = form;
   const visibility = useController({ control, name: 'visibility' }).field.value;
   const clubId = useController({ control, name: 'clubId' });
-  const clubsQuery = useListClubsQuery({ scope: 'administered', limit: CLUB_LIMIT });
+  const clubsQuery = useListClubsQuery(
+    { scope: 'administered', limit: CLUB_LIMIT },
+    { refetchOnReconnect: true },
+  );
   const clubs = clubsQuery.data?.items;
 
   function changeVisibility(value: TripVisibility): void {

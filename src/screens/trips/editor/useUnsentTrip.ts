@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { useAppDispatch, useAppSelector, useCurrentUser } from '../../../store/hooks';
 import type { RootState } from '../../../store/reducers';
-import { unsentTripClosed, unsentTripEdited } from '../../../store/unsentTrips';
+import { selectUnsentTrip, unsentTripClosed, unsentTripEdited } from '../../../store/unsentTrips';
 import type { TripForm } from './TripForm';
 
 interface UnsentTripState {
@@ -20,17 +20,20 @@ export function useUnsentTrip(inputKey: string): UnsentTripState {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const key = `${useCurrentUser().id}:${inputKey}`;
-  const [restoredTrip] = useState(() => store.getState().unsentTrips.byKey[key]);
-  const [id] = useState(() => restoredTrip?.id ?? createUuid());
-  const isStored = useAppSelector(state => key in state.unsentTrips.byKey);
+  const [restoredTrip] = useState(() => selectUnsentTrip(store.getState(), key));
+  const [id] = useState(() => restoredTrip?.tripId ?? createUuid());
+  const isStored = useAppSelector(state => selectUnsentTrip(state, key) !== undefined);
 
   useEffect(() => () => void dispatch(unsentTripClosed(key)), [dispatch, key]);
 
   const storeValues = useCallback(
     // The store freezes what it holds, and the form goes on changing its own values.
     (values: TripForm) =>
-      dispatch(unsentTripEdited({ key, trip: { id, values: JSON.parse(JSON.stringify(values)) } })),
+      dispatch(
+        unsentTripEdited({ id: key, tripId: id, values: JSON.parse(JSON.stringify(values)) }),
+      ),
     [dispatch, key, id],
   );
-  return { id, restoredValues: restoredTrip?.values, isStored, storeValues };
+  const restoredValues = restoredTrip?.values as TripForm | undefined;
+  return { id, restoredValues, isStored, storeValues };
 }

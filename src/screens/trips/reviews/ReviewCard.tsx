@@ -16,7 +16,7 @@ import { Stack } from '../../../components/Stack';
 import { StarInput } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { ReviewForm } from './ReviewForm';
 
 interface ReviewCardProps {

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../components/ConfirmDialog';
+import { useConfirm } from './ConfirmDialog';
 
 /** Returns a function that resolves true when the user agrees to lose their input. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
