@@ -125,3 +125,10 @@ test('a review that fails to send keeps its text', async () => {
   await screen.findByText('No connection');
   expect(screen.getByDisplayValue('Just enough mud')).toBeOnTheScreen();
 });
+
+test('a trip that awaits reviews has Back', async () => {
+  const trip = buildTrip({ status: 'completed', reviewableTargets: ['guide', 'trip'] });
+  await renderApp({ path: '/trips/trip-1', routes: { 'GET /trips/trip-1': trip } });
+  await screen.findByRole('heading', { name: trip.title });
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});

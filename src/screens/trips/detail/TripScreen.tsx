@@ -44,24 +44,26 @@ export function TripScreen({
   useRedeemedInvite(inviteToken && !serverQuery.isFetching ? serverQuery.currentData : undefined);
   return (
     <QueryScreen query={query} title={t('trips.trip')} onBack={navigation.goBack}>
-      {trip =>
-        // The review forms need a body that keeps their fields above the keyboard.
-        trip.reviewableTargets.length > 0 ? (
-          <FormBody footer={<TripActionBar trip={trip} />}>
-            <TripSections trip={trip} />
-          </FormBody>
-        ) : (
-          <>
-            <HeroBackButton onPress={navigation.goBack} />
-            <ScrollBody onRefresh={query.refetch}>
+      {trip => (
+        <>
+          <HeroBackButton onPress={navigation.goBack} />
+          {/* The review forms need a body that keeps their fields above the keyboard. */}
+          {trip.reviewableTargets.length > 0 ? (
+            <FormBody footer={<TripActionBar trip={trip} />}>
               <TripSections trip={trip} />
-            </ScrollBody>
-            <BottomBar>
-              <TripActionBar trip={trip} />
-            </BottomBar>
-          </>
-        )
-      }
+            </FormBody>
+          ) : (
+            <>
+              <ScrollBody onRefresh={query.refetch}>
+                <TripSections trip={trip} />
+              </ScrollBody>
+              <BottomBar>
+                <TripActionBar trip={trip} />
+              </BottomBar>
+            </>
+          )}
+        </>
+      )}
     </QueryScreen>
   );
 }
