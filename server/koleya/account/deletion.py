@@ -3,9 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from koleya.auth.models import PhoneVerification
-from koleya.chats.membership import delete_chat
 from koleya.chats.messages import delete_user_messages
-from koleya.chats.models import Chat
 from koleya.clubs.account_deletion import lock_user_clubs, remove_user_from_clubs
 from koleya.core.realtime import disconnect_user
 from koleya.core.resources import Session
@@ -37,13 +35,6 @@ async def delete_report_copies(session: Session, user_id: UUID) -> None:
     await session.execute(delete(Notification).where(Notification.subject_id.in_(report_ids)))
 
 
-async def delete_direct_chats(session: Session, user_id: UUID) -> None:
-    """One at a time, so that the other user's open app drops each chat at once."""
-    is_direct_chat = (Chat.first_user_id == user_id) | (Chat.second_user_id == user_id)
-    for chat_id in await session.scalars(select(Chat.id).where(is_direct_chat)):
-        await delete_chat(session, chat_id)
-
-
 async def delete_user_stories(session: Session, user_id: UUID) -> None:
     for story in await session.scalars(select(Story).where(Story.author_id == user_id)):
         await delete_story(session, story)
@@ -63,7 +54,6 @@ async def delete_account(session: Session, user_id: UUID) -> None:
     await delete_unapproved_tracks(session, user_id)
     await delete_proposed_places(session, user_id)
     await delete_user_stories(session, user_id)
-    await delete_direct_chats(session, user_id)
     await delete_user_messages(session, user_id)
     await delete_report_copies(session, user_id)
     await delete_caused_notifications(session, user_id)

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, or_, select
 
 from koleya.chats.delivery import append_message, list_recipient_ids, lock_chat, serialize_message
+from koleya.chats.membership import delete_chat
 from koleya.chats.models import MESSAGE_SUBJECT_TYPE, Chat, Message
 from koleya.chats.queries import get_membership
 from koleya.chats.schemas import ChatMessage, MessageReference, MessageSend
@@ -77,9 +78,9 @@ async def delete_message_as_member(
 async def delete_user_messages(session: Session, user_id: UUID) -> None:
     """Erase a user's messages and direct chats, with the other side's photos in those chats."""
     is_direct_chat = or_(Chat.first_user_id == user_id, Chat.second_user_id == user_id)
-    direct_message_ids = select(Message.id).join(Chat).where(is_direct_chat)
+    # One at a time, so that the other user's open app drops each chat at once.
+    for chat_id in await session.scalars(select(Chat.id).where(is_direct_chat)):
+        await delete_chat(session, chat_id)
     own_message_ids = select(Message.id).where(Message.sender_id == user_id)
-    for message_ids in (direct_message_ids, own_message_ids):
-        await clear_media_references(session, MESSAGE_SUBJECT_TYPE, message_ids)
-    await session.execute(delete(Chat).where(is_direct_chat))
+    await clear_media_references(session, MESSAGE_SUBJECT_TYPE, own_message_ids)
     await session.execute(delete(Message).where(Message.sender_id == user_id))
